@@ -19,7 +19,9 @@ export type AgentDef = z.infer<typeof agentSchema>;
 export type Agent = Omit<AgentDef, 'systemPrompt'>;
 
 export function formIdsInScope(agent: Pick<Agent, 'dataScopes'>): string[] {
-  return agent.dataScopes.filter((scope) => scope !== 'tasks').map((scope) => scope.slice('form:'.length));
+  return agent.dataScopes
+    .filter((scope) => scope !== 'tasks')
+    .map((scope) => scope.slice('form:'.length));
 }
 
 export const questionSchema = z.object({

@@ -10,7 +10,17 @@ const DEFAULT_MAX_PHOTOS = 10;
 export const fieldSchema = z.strictObject({
   key: fieldKeySchema,
   label: noteSchema.min(1),
-  type: z.enum(['text', 'number', 'date', 'choice', 'checkbox', 'photo', 'signature', 'location', 'qr']),
+  type: z.enum([
+    'text',
+    'number',
+    'date',
+    'choice',
+    'checkbox',
+    'photo',
+    'signature',
+    'location',
+    'qr',
+  ]),
   hint: noteSchema.optional(),
   required: z.boolean().default(false),
   min: z.number().optional(),

@@ -33,3 +33,8 @@ export const preferencesSchema = choiceChangesSchema.extend({
   appId: z.string(),
 });
 export type UserPrefs = z.infer<typeof preferencesSchema>;
+
+/** Hidden fields merge form by form, so that two phones can each change their own form's view. */
+export function mergeChoices(known: Partial<Choices>, changes: Partial<Choices>): Partial<Choices> {
+  return { ...known, ...changes, hiddenFields: { ...known.hiddenFields, ...changes.hiddenFields } };
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isAnswered, type Answer, type Answers } from './answers';
 import { scalarSchema } from './conditions';
-import type { FieldDef, FormDef } from './forms';
+import { holdsPictures, type FieldDef, type FormDef } from './forms';
 import { fieldKeySchema } from './primitives';
 import { cleanText, foldText } from './text';
 import { parseTypedDay } from './typedDays';
@@ -13,6 +13,10 @@ export const prefillSchema = z.record(
   z.union([scalarSchema, z.array(z.string().overwrite(cleanText))]),
 );
 export type Prefill = z.infer<typeof prefillSchema>;
+
+export function canBePrefilled(field: FieldDef): boolean {
+  return !holdsPictures(field) && field.type !== 'location';
+}
 
 const TICKED = ['true', 'yes', 'y', 'x', '1'];
 const UNTICKED = ['false', 'no', 'n', '0'];

@@ -22,6 +22,15 @@ export const instantSchema = z.iso
   .datetime({ offset: true })
   .regex(PLAUSIBLE_YEAR, 'The year is out of range');
 
-export const titleSchema = z.string().overwrite(cleanText).trim().min(1).max(limits.titleCharacters);
+export function isDay(value: unknown): value is string {
+  return daySchema.safeParse(value).success;
+}
+
+export const titleSchema = z
+  .string()
+  .overwrite(cleanText)
+  .trim()
+  .min(1)
+  .max(limits.titleCharacters);
 export const noteSchema = z.string().overwrite(cleanText).trim().max(limits.noteCharacters);
 export const emailSchema = z.string().trim().toLowerCase().check(z.email()).max(254);

@@ -15,6 +15,7 @@ const refusals = {
   media_missing: { status: 409, final: false },
   original_missing: { status: 409, final: false },
   not_ready: { status: 409, final: false },
+  cursor_expired: { status: 410, final: false },
   too_many_requests: { status: 429, final: false },
   server_error: { status: 500, final: false },
   unavailable: { status: 503, final: false },

@@ -22,6 +22,8 @@ export type SubmissionBody = z.infer<typeof submissionBodySchema>;
 export const receiptSchema = z.object({ id: z.string(), syncedAt: z.string() });
 export type Receipt = z.infer<typeof receiptSchema>;
 
+export const uploadedSchema = z.object({ id: z.string(), remoteKey: z.string() });
+
 export const batchReplySchema = z.object({
   results: z.array(z.union([receiptSchema, refusalSchema.extend({ id: z.string().nullable() })])),
 });

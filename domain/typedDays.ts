@@ -1,19 +1,22 @@
 import type { Day } from './days';
-import { daySchema } from './primitives';
+import { isDay } from './primitives';
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MIDNIGHT = /[ T]0?0:00(:00(\.0+)?)?Z?$/;
 
 /** Reads a day as people and spreadsheets write it. `03/04/2027` could be two days, so is none. */
 export function parseTypedDay(text: string): Day | undefined {
-  const parts = text.trim().replace(MIDNIGHT, '').split(/[\s,./-]+/);
+  const parts = text
+    .trim()
+    .replace(MIDNIGHT, '')
+    .split(/[\s,./-]+/);
   if (parts.length !== 3) return undefined;
   const [first = '', second = '', third = ''] = parts;
 
   const readings = /^\d{4}$/.test(first)
     ? [dayFrom(first, second, third)]
     : [dayFrom(third, second, first), dayFrom(third, first, second)];
-  const days = new Set(readings.filter((day) => daySchema.safeParse(day).success));
+  const days = new Set(readings.filter(isDay));
   return days.size === 1 ? [...days][0] : undefined;
 }
 

@@ -28,6 +28,10 @@ export function parseTypedNumber(text: string, decimalMark: string): number | un
   const groupMark = PLAIN.test(typed) ? '' : GROUPED.exec(typed)?.[1];
   if (groupMark === undefined) return undefined;
   const number = Number(typed.replaceAll(groupMark, '').replace(/[,٫]/, '.'));
-  // Past this size the last digits typed would silently change.
-  return Math.abs(number) <= Number.MAX_SAFE_INTEGER ? number : undefined;
+  return isExact(number) ? number : undefined;
+}
+
+/** Past this size the last digits typed would silently change. */
+export function isExact(number: number): boolean {
+  return Math.abs(number) <= Number.MAX_SAFE_INTEGER;
 }

@@ -8,9 +8,9 @@ import {
 import { photoLimit, type FieldDef, type FormDef } from './forms';
 import { limits } from './limits';
 import { matchesWhole } from './patterns';
-import { daySchema } from './primitives';
+import { isDay } from './primitives';
 import { cleanText } from './text';
-import { looksAmbiguous } from './typedNumbers';
+import { isExact, looksAmbiguous } from './typedNumbers';
 import { isVisible } from './visibility';
 
 export interface Problem {
@@ -45,7 +45,7 @@ export function problemWith(field: FieldDef, answer: unknown): Problem | undefin
     case 'number':
       return problemWithNumber(field, answer);
     case 'date':
-      return daySchema.safeParse(answer).success ? undefined : { code: 'not_a_date' };
+      return isDay(answer) ? undefined : { code: 'not_a_date' };
     case 'choice':
       return problemWithOptions(field, [answer]);
     case 'checkbox':
@@ -62,7 +62,8 @@ export function problemWith(field: FieldDef, answer: unknown): Problem | undefin
 
 function problemWithText({ regex }: FieldDef, answer: unknown): Problem | undefined {
   if (typeof answer !== 'string') return WRONG_TYPE;
-  if (answer.length > limits.textCharacters) return { code: 'too_long', limit: limits.textCharacters };
+  if (answer.length > limits.textCharacters)
+    return { code: 'too_long', limit: limits.textCharacters };
   if (regex && !matchesWhole(regex, answer)) return { code: 'no_match' };
   return undefined;
 }
@@ -70,7 +71,7 @@ function problemWithText({ regex }: FieldDef, answer: unknown): Problem | undefi
 function problemWithNumber({ min, max }: FieldDef, answer: unknown): Problem | undefined {
   // A draft keeps text that is not a number yet exactly as it was typed.
   if (typeof answer === 'string' && looksAmbiguous(answer)) return { code: 'ambiguous_number' };
-  if (typeof answer !== 'number' || !Number.isFinite(answer)) return { code: 'not_a_number' };
+  if (typeof answer !== 'number' || !isExact(answer)) return { code: 'not_a_number' };
   if (min !== undefined && answer < min) return { code: 'below_min', limit: min };
   if (max !== undefined && answer > max) return { code: 'above_max', limit: max };
   return undefined;

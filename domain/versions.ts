@@ -2,7 +2,7 @@ import { isAnswered, type Answers } from './answers';
 import type { FieldDef, FormDef } from './forms';
 import { problemWith } from './validation';
 
-const OLDER_VERSIONS_ACCEPTED = 2;
+export const OLDER_VERSIONS_ACCEPTED = 2;
 
 export function oldestAcceptedVersion(currentVersion: number): number {
   return currentVersion - OLDER_VERSIONS_ACCEPTED;

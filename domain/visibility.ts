@@ -5,7 +5,11 @@ import type { FieldDef, FormDef } from './forms';
 type Fields = Pick<FormDef, 'fields'>;
 
 /** A hidden field counts as empty for the fields that depend on it. */
-export function isVisible(form: Fields, field: FieldDef, answers: Record<string, unknown>): boolean {
+export function isVisible(
+  form: Fields,
+  field: FieldDef,
+  answers: Record<string, unknown>,
+): boolean {
   const condition = field.visibleIf;
   if (!condition) return true;
   const controller = form.fields.find(({ key }) => key === condition.key);

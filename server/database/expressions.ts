@@ -1,0 +1,17 @@
+import { sql, type RawBuilder } from 'kysely';
+
+export const now = sql<string>`now()`;
+
+/** Takes a PostgreSQL interval, such as `30 days`. */
+export function fromNow(interval: string): RawBuilder<string> {
+  return sql`now() + ${interval}::interval`;
+}
+
+export function ago(interval: string): RawBuilder<string> {
+  return sql`now() - ${interval}::interval`;
+}
+
+/** For `where(column, '=', anyOf(values))`: one parameter, however long or empty the list. */
+export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
+  return sql`any(${values})`;
+}
