@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { scalarSchema } from './conditions';
 import { limits } from './limits';
 import { byteLength, cleanText } from './text';
 
@@ -28,6 +29,12 @@ export function readCode(scanned: string): FormCode | undefined {
   } catch {
     return undefined;
   }
+}
+
+/** What a scan gives one field: its key from one of our codes, or the text of any other code. */
+export function answerInCode(scanned: string, key: string): string {
+  const code = readCode(scanned);
+  return String(scalarSchema.safeParse(code ? code.prefill[key] : scanned).data ?? '').trim();
 }
 
 function payloadIn(text: string): unknown {

@@ -30,6 +30,7 @@ export const ENGLISH_REPORT_WORDS = {
   picturesLeftOut: 'Pictures not included, each marked in its place:',
   rowsLeftOut:
     'This range is too large for one PDF. The CSV export has all of it. Submissions not listed or summarized here:',
+  madeOffline: "Made without a connection. It has colleagues' work only up to",
   generated: 'Generated',
 };
 export type ReportWords = typeof ENGLISH_REPORT_WORDS;
@@ -55,6 +56,8 @@ export interface Report {
   locale: string;
   words: ReportWords;
   generatedAt: string;
+  /** The phone's last sync, when it had no connection to check for newer work. */
+  asOf?: string | null;
 }
 
 export function pictureIdsIn(entries: ReportEntry[]): string[] {

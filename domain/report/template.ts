@@ -33,14 +33,16 @@ export function reportHtml(report: Report): string {
     </html>`.markup;
 }
 
-function omissions({ entries, total, pictures, words }: Report, spelling: Spelling): Content {
+function omissions({ entries, total, pictures, words, asOf }: Report, spelling: Spelling): Content {
   const counts: [string, number][] = [
     [words.rowsLeftOut, total - entries.length],
     [words.picturesLeftOut, pictureIdsIn(entries).filter((id) => !pictures.has(id)).length],
   ];
-  return counts.map(
-    ([text, count]) => count > 0 && html`<p class="warning">${text} ${spelling.number(count)}</p>`,
-  );
+  const warnings = counts
+    .filter(([, count]) => count > 0)
+    .map(([text, count]) => `${text} ${spelling.number(count)}`);
+  if (asOf) warnings.push(`${words.madeOffline} ${spelling.instant(asOf)}`);
+  return warnings.map((warning) => html`<p class="warning">${warning}</p>`);
 }
 
 function row(label: string, content: Content): Html {

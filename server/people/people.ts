@@ -1,6 +1,7 @@
 import { roleSchema, userSchema, type User } from '@waypost/domain/people';
 import { emailSchema, titleSchema } from '@waypost/domain/primitives';
 import { Refusal } from '@waypost/domain/refusals';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { createPasswordLink } from '../auth/passwords';
 import { revokeTokens } from '../auth/sessions';
@@ -35,9 +36,11 @@ export async function inviteUser(
   orgId: string,
   { email, name, role }: NewUser,
 ): Promise<Invitation> {
+  // Someone added again after a restore gets the same id, and so finds the work on their phone.
+  const id = sql<string>`left(encode(sha256(convert_to(${`${orgId} ${email}`}, 'utf8')), 'hex'), 32)::uuid`;
   const user = await context.db
     .insertInto('users')
-    .values({ orgId, email, displayName: name, role })
+    .values({ id, orgId, email, displayName: name, role })
     .onConflict((conflict) => conflict.doNothing())
     .returning(userSchema.keyof().options)
     .executeTakeFirst();

@@ -26,6 +26,12 @@ export const peopleRoutes: Routes = async (app, context) => {
   }
 
   app.get(
+    '/me',
+    { schema: { summary: 'Who the token belongs to', response: { 200: userSchema } } },
+    ({ caller }) => getUser(db, { orgId: caller.orgId, id: caller.id }),
+  );
+
+  app.get(
     '/admin/users',
     {
       config,

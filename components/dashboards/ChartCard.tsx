@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BarChart, LineChart } from 'react-native-chart-kit/v2';
+import { AppText } from '@/components/base/AppText';
+import { Panel } from '@/components/base/Panel';
+import { useChartPoints } from '@/hooks/useChartPoints';
+import { useSpelling } from '@/hooks/useSpelling';
+import type { WidgetFigures } from '@/services/business/dashboards';
+import { colors, fonts, textStyles } from '@/theme';
+import { widgetTitle } from './widgetTitle';
+
+const CHART_HEIGHT = 200;
+const BAR_HEIGHT = 40;
+const MOST_DOTS = 31;
+const MOST_LETTERS = 16;
+
+const theme = {
+  background: colors.card,
+  plotBackground: colors.card,
+  grid: colors.line,
+  axis: colors.line,
+  text: colors.ink,
+  mutedText: colors.mutedInk,
+  series: [colors.accent],
+  typography: { fontFamily: fonts.regular, axisLabelSize: textStyles.tag.fontSize },
+};
+
+function shortened(label: string): string {
+  return label.length > MOST_LETTERS ? `${label.slice(0, MOST_LETTERS - 1)}…` : label;
+}
+
+export function ChartCard({ figures }: { figures: WidgetFigures }) {
+  const { t } = useTranslation();
+  const spelling = useSpelling();
+  const [width, setWidth] = useState(0);
+  const { points, isTimeline } = useChartPoints(figures);
+  const title = widgetTitle(t, figures);
+
+  const readings = points.flatMap(({ label, value }) =>
+    value === null ? [] : `${label} ${spelling.figure(value)}`,
+  );
+  const accessibilityLabel = `${title}: ${readings.slice(-MOST_DOTS).join(', ')}`;
+  const shared = {
+    xKey: 'label',
+    yKey: 'value',
+    width,
+    theme,
+    legend: false,
+    formatYLabel: spelling.figure,
+    accessibilityLabel,
+  } as const;
+
+  function renderChart() {
+    if (figures.widget.type === 'line') {
+      return (
+        <LineChart
+          {...shared}
+          data={points}
+          height={CHART_HEIGHT}
+          connectNulls
+          showHorizontalGridLines
+          showDots={readings.length <= MOST_DOTS}
+          labelStrategy="skip"
+          formatXLabel={(label) => shortened(String(label))}
+        />
+      );
+    }
+    if (isTimeline) return <BarChart {...shared} data={points} height={CHART_HEIGHT} />;
+    // Sideways, so that long names have room, and with each figure beside its name.
+    const named = points.map(({ label, value }) => ({
+      value,
+      label: `${shortened(label)} · ${spelling.figure(value ?? 0)}`,
+    }));
+    return (
+      <BarChart
+        {...shared}
+        data={named}
+        height={BAR_HEIGHT * (points.length + 1)}
+        orientation="horizontal"
+        labelStrategy="show"
+        yTickCount={3}
+      />
+    );
+  }
+
+  return (
+    <Panel>
+      <AppText role="heading" kind="strong">
+        {title}
+      </AppText>
+      {points.length === 0 && <AppText color="mutedInk">{t('dashboards.nothing')}</AppText>}
+      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {width > 0 && points.length > 0 && renderChart()}
+      </View>
+    </Panel>
+  );
+}
