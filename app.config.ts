@@ -39,10 +39,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    [
-      'expo-splash-screen',
-      { image: './assets/mark.png', imageWidth: 240, backgroundColor: BLUE },
-    ],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BLUE }],
     [
       'expo-camera',
       {

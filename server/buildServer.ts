@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import { limits } from '@waypost/domain/limits';
-import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { appRoutes } from './apps/routes';
 import { assistantRoutes } from './assistant/routes';
@@ -53,7 +53,7 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
   const app = fastify({
     loggerInstance,
     // An address can hold a password link.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: limits.submissionBytes,
     // Idle time only: a photo on a weak link may take many minutes.
     connectionTimeout: 120_000,

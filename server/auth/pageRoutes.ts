@@ -50,7 +50,12 @@ export const pageRoutes: Routes = async (app, { db, mailer, redirectUris }) => {
   );
 
   const signInQuery = orgQuery.extend({
-    redirect_uri: z.enum(redirectUris, 'This is not an address that Waypost signs in to'),
+    redirect_uri: z
+      .string()
+      .refine(
+        (uri) => redirectUris.includes(uri),
+        'This is not an address that Waypost signs in to',
+      ),
     state: z.string().max(500),
     code_challenge: z.string().regex(/^[\w-]{43}$/),
     code_challenge_method: z.literal('S256'),

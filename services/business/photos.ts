@@ -58,7 +58,7 @@ export function createPhotos({ device, api, userId }: Core) {
       oneInMemory(async () => {
         if ((files.freeBytes() ?? Infinity) < SPARE_BYTES) throw new Failure('storage_full');
         const id = system.newId();
-        const { uri } = await images.shrink(temporaryUri, LONG_EDGE, JPEG_QUALITY);
+        const uri = await images.shrink(temporaryUri, LONG_EDGE, JPEG_QUALITY);
         await files.keep(uri, photoPath(userId, id));
         return { id, submissionId, marks };
       }),

@@ -14,7 +14,7 @@ export interface Size {
 
 export interface Images {
   /** An upright JPEG in a temporary file, no longer than `edge` and never enlarged. */
-  shrink(uri: string, edge: number, quality: number): Promise<Size & { uri: string }>;
+  shrink(uri: string, edge: number, quality: number): Promise<string>;
   toDataUrl(uri: string, edge: number): Promise<string>;
   pixelsOf(uri: string): Promise<Size>;
   /** Draws a view into a temporary file of this many pixels. */
@@ -41,7 +41,7 @@ async function saveWithin(uri: string, edge: number, options: SaveOptions) {
 }
 
 export const images: Images = {
-  shrink: (uri, edge, quality) => saveWithin(uri, edge, { compress: quality }),
+  shrink: async (uri, edge, quality) => (await saveWithin(uri, edge, { compress: quality })).uri,
   async toDataUrl(uri, edge) {
     const { base64 } = await saveWithin(uri, edge, { compress: 0.7, base64: true });
     return `data:image/jpeg;base64,${base64}`;
