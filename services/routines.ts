@@ -26,7 +26,7 @@ export async function startRoutines(services: Services, i18n: i18n): Promise<() 
       applySettings().catch(device.crashReports.report),
     ),
     keepSyncing(services, services.sync),
-    // Only straight after a good sync is the corrected clock sure enough to delete anything by.
+
     status.subscribe(
       (now, before) =>
         before.isRunning &&

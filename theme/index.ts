@@ -46,6 +46,7 @@ export const sizes = {
   badge: 20,
   emblem: 72,
   thumbnail: 92,
+  segment: 140,
   dialog: 420,
   /** On a tablet, content keeps to this width. */
   column: 680,

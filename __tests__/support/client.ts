@@ -78,6 +78,8 @@ export function clientFor(url, token) {
     put: (path, body, options) => call('PUT', path, body, options),
     patch: (path, body) => call('PATCH', path, body),
     delete: (path) => call('DELETE', path),
+    decide: (run, decision, comment, id = randomUUID()) =>
+      call('POST', `/approvals/${run.id}`, { id, stepId: run.currentStepId, decision, comment }),
     /** These three return the new record's id. */
     submit: async (values, extra) =>
       (await succeed('POST', '/submissions', inspection(values, extra))).id,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import pumpStations from '@/dev/demo/apps/pump-stations.json';
 import { fixedToken } from '@/dev/server/standInSignIn';
 import { clientFor } from './client';
+import { eventually } from './eventually';
 
 /** A new org on a running server, with four people and the pump stations app. */
 export async function createOrg(server) {
@@ -37,6 +38,15 @@ export async function createOrg(server) {
       for (let done = 0; done < count; done += 1)
         await publish(({ forms }) => (forms[0].fields[0].hint += '.'));
     },
+    waitingRun: () =>
+      eventually(() =>
+        server.context.db
+          .selectFrom('workflowRuns')
+          .selectAll()
+          .where('orgId', '=', id)
+          .where('status', '=', 'waiting_approval')
+          .executeTakeFirstOrThrow(),
+      ),
     /** This org's rows of one table, straight from PostgreSQL. */
     rows: (table) =>
       server.context.db.selectFrom(table).selectAll().where('orgId', '=', id).execute(),

@@ -44,7 +44,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <LinkRow
           icon="sync-outline"
           title={t('sync.now')}
-          note={syncFacts.filter(Boolean).join(' · ')}
+          note={syncFacts.filter(Boolean).join('\n')}
           onPress={syncNow.run}
         />
         <LinkRow

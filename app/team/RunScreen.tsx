@@ -52,8 +52,10 @@ export function RunScreen({ route }: ScreenProps<'Run'>) {
           </Fact>
           {!detail && run.note ? <Fact label={t('tasks.fields.notes')}>{run.note}</Fact> : null}
         </LinkGroup>
-        <RunProgress run={run} />
+        {/* Someone deciding needs the answers first. Anyone else has come for the outcome. */}
+        {!canDecide && <RunProgress run={run} />}
         {detail && <AnswerList detail={detail} />}
+        {canDecide && <RunProgress run={run} />}
       </ScrollView>
     </ScreenFrame>
   );

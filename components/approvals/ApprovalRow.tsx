@@ -17,11 +17,11 @@ export function ApprovalRow({ approval: { run, unsentDecision }, starterName }: 
   const { t } = useTranslation();
   const spelling = useSpelling();
   const go = useGo();
-  const facts = [run.note && run.name, starterName, spelling.instant(run.createdAt)];
+  const facts = [starterName, spelling.instant(run.createdAt)];
   return (
     <TappablePanel onPress={() => go.navigate('Run', { id: run.id })}>
       <AppText kind="strong" numberOfLines={2}>
-        {run.note || run.name}
+        {[run.note, run.name].filter(Boolean).join(' · ')}
       </AppText>
       <AppText kind="note">{facts.filter(Boolean).join(' · ')}</AppText>
       <Row>

@@ -1,6 +1,7 @@
 import { limits } from '@waypost/domain/limits';
-import type { WorkflowRun } from '@waypost/domain/workflows';
+import { waitingStep, type WorkflowRun } from '@waypost/domain/workflows';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/base/AppText';
 import { Banner } from '@/components/base/Banner';
 import { Button, ButtonRow } from '@/components/base/Button';
 import { TextBox } from '@/components/ui/form/TextBox';
@@ -11,6 +12,7 @@ export function DecisionBar({ run }: { run: WorkflowRun }) {
   const { comment, setComment, needsComment, decide } = useDecision(run);
   return (
     <>
+      <AppText kind="strong">{waitingStep(run)?.config.title ?? run.name}</AppText>
       {needsComment && <Banner tone="bad" text={t('approvals.commentNeeded')} />}
       <TextBox
         label={t('approvals.comment')}

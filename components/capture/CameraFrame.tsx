@@ -62,6 +62,7 @@ export function CameraFrame({ title, camera, cameraRef, children, footer }: Came
               <CameraView
                 {...camera}
                 ref={cameraRef}
+                facing="back"
                 enableTorch={isTorchOn}
                 onMountError={() => setIsBroken(true)}
                 responsiveOrientationWhenOrientationLocked

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Banner } from '@/components/base/Banner';
 import { useCodeReader } from '@/hooks/capture/useCodeReader';
-import { colors, radius, sizes, space } from '@/theme';
+import { markColors, radius, sizes, space } from '@/theme';
 import { CameraFrame } from './CameraFrame';
 
 const ONLY_QR = { barcodeTypes: ['qr' as const] };
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     margin: 'auto',
     borderWidth: space.xs,
-    borderColor: colors.onAccent,
+    borderColor: markColors.blue,
     borderRadius: radius.card,
   },
   footer: { minHeight: sizes.emblem, justifyContent: 'center' },

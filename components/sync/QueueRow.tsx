@@ -11,6 +11,7 @@ import { confirm } from '@/hooks/confirm';
 import { useGo } from '@/hooks/routes';
 import { useAction } from '@/hooks/useAction';
 import { useSpelling } from '@/hooks/useSpelling';
+import { meansOffline } from '@/services/failure';
 import type { QueueEntry } from '@/services/sync/outboxItems';
 
 export function QueueRow({ entry }: { entry: QueueEntry }) {
@@ -42,7 +43,11 @@ export function QueueRow({ entry }: { entry: QueueEntry }) {
         )}
       </Row>
       {progress !== undefined && <ProgressBar label={t('queue.uploading')} fraction={progress} />}
-      {reason && <AppText kind="note">{t(`reasons.${reason.code}`)}</AppText>}
+      {reason && (
+        <AppText kind="note">
+          {meansOffline(reason) ? t('queue.waitingForConnection') : t(`reasons.${reason.code}`)}
+        </AppText>
+      )}
       {!stopped && nextTryAt > 0 && (
         <AppText kind="note">
           {t('queue.nextTry', { time: spelling.instant(new Date(nextTryAt).toISOString()) })}

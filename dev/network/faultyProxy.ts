@@ -5,7 +5,7 @@ import {
   type IncomingMessage,
   type ServerResponse,
 } from 'node:http';
-import { pipeline } from 'node:stream';
+import { pipeline, type Readable, type Writable } from 'node:stream';
 import { listenOnLoopback } from '../server/loopback';
 
 export interface CannedReply {
@@ -46,15 +46,12 @@ export async function startFaultyProxy(target: string) {
       if (fault === 'drop-reply') return reply.resume().once('end', hangUp);
       response.writeHead(reply.statusCode ?? 502, reply.headers);
       if (fault !== 'cut-reply') return pipeline(reply, response, () => {});
-      return reply.once('data', (chunk: Buffer) => response.write(firstHalf(chunk), hangUp));
+      return passHalf(reply, response, hangUp);
     });
     onward.on('error', hangUp);
     response.once('close', () => response.writableFinished || onward.destroy());
     if (fault !== 'cut-request') request.pipe(onward);
-    else
-      request
-        .once('data', (chunk: Buffer) => onward.write(firstHalf(chunk)))
-        .once('end', () => setImmediate(hangUp));
+    else passHalf(request, onward, hangUp);
   }
 
   const server = createServer(async (request, response) => {
@@ -75,6 +72,7 @@ export async function startFaultyProxy(target: string) {
 }
 export type FaultyProxy = Awaited<ReturnType<typeof startFaultyProxy>>;
 
-function firstHalf(chunk: Buffer): Buffer {
-  return chunk.subarray(0, chunk.length / 2);
+function passHalf(from: Readable, to: Writable, hangUp: () => void): void {
+  from.once('data', (chunk: Buffer) => to.write(chunk.subarray(0, chunk.length / 2)));
+  from.once('end', () => setImmediate(hangUp));
 }

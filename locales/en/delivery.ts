@@ -17,6 +17,7 @@ export const delivery = {
     tried_other: 'Tried {{count, number}} times',
     nextTry: 'Next try: {{time}}',
     uploading: 'Uploading',
+    waitingForConnection: 'Waiting for a connection',
     discardTitle: 'Discard this change?',
     kinds: {
       submission: 'Submission',

@@ -34,7 +34,7 @@ export const general = {
     details: 'Details for your admin',
   },
   signIn: {
-    promise: 'Field work, with or without a signal',
+    promise: 'Field work, signal or not',
     promiseDetail: 'Sign in once. What you capture stays on this phone until your server has it.',
     org: 'Organization',
     orgHint: 'The short name that your admin gave you',

@@ -17,6 +17,7 @@ export const delivery = {
     tried_other: '{{count, number}} intentos',
     nextTry: 'Próximo intento: {{time}}',
     uploading: 'Subiendo',
+    waitingForConnection: 'Esperando conexión',
     discardTitle: '¿Descartar este cambio?',
     kinds: {
       submission: 'Envío',

@@ -17,6 +17,7 @@ export const delivery = {
     tried_other: '{{count, number}} tentatives',
     nextTry: 'Prochain essai : {{time}}',
     uploading: 'Envoi en cours',
+    waitingForConnection: 'En attente de connexion',
     discardTitle: 'Abandonner cette modification ?',
     kinds: {
       submission: 'Saisie',

@@ -13,7 +13,7 @@ const selectCaller = prepare<Caller>(`
   from tokens
   join users on users.id = tokens.user_id
   join orgs on orgs.id = users.org_id
-  where hash = $1 and expires_at > now() and not disabled`);
+  where hash = $1 and (expires_at is null or expires_at > now()) and not disabled`);
 
 /** Asked of the database on every call, so that disabling someone takes effect at once. */
 export async function findCaller(db: Database, token: string): Promise<Caller | undefined> {

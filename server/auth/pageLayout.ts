@@ -14,7 +14,7 @@ function styleFor(brand: string): Html {
     h1 { margin: 20px 0 4px; font-size: 26px; }
     p, small, footer { color: ${palette.mutedInk}; }
     label { display: block; margin-top: 16px; font-size: 15px; font-weight: 600; }
-    input, button { width: 100%; min-height: 52px; margin-top: 6px; border-radius: 12px; font-size: 17px; }
+    input, button { width: 100%; min-height: 52px; margin-top: 6px; border-radius: 12px; font: inherit; }
     input { padding: 0 14px; border: 1px solid ${palette.outline}; }
     button { margin-top: 24px; border: 0; background: ${brand}; color: ${inkOn(brand)}; font-weight: 700; }
     a { display: block; margin-top: 8px; padding: 12px; color: ${palette.accent}; text-align: center; }

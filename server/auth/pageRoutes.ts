@@ -13,6 +13,7 @@ import { checkPassword, ownerOfLink, setPassword } from './passwords';
 import { issueCode } from './sessions';
 
 const config = { access: 'public' } as const;
+const aPage = { summary: 'A page for people, in a browser', security: [] };
 const email = z.string().overwrite(cleanText).trim().toLowerCase();
 const password = z.string().max(1000);
 const orgQuery = z.object({ org: typedOrgSchema });
@@ -63,7 +64,7 @@ export const pageRoutes: Routes = async (app, { db, mailer, redirectUris }) => {
 
   app.get(
     '/auth/sign-in',
-    { config, schema: { hide: true, querystring: signInQuery } },
+    { config, schema: { ...aPage, querystring: signInQuery } },
     async ({ query }) => signInPage(await getOrg(db, query.org)),
   );
 
@@ -71,7 +72,7 @@ export const pageRoutes: Routes = async (app, { db, mailer, redirectUris }) => {
     '/auth/sign-in',
     {
       config,
-      schema: { hide: true, querystring: signInQuery, body: z.object({ email, password }) },
+      schema: { ...aPage, querystring: signInQuery, body: z.object({ email, password }) },
     },
     async ({ query, body, ip }, reply) => {
       const org = await getOrg(db, query.org);
@@ -88,7 +89,7 @@ export const pageRoutes: Routes = async (app, { db, mailer, redirectUris }) => {
 
   app.get(
     '/auth/forgot-password',
-    { config, schema: { hide: true, querystring: orgQuery } },
+    { config, schema: { ...aPage, querystring: orgQuery } },
     async ({ query }) => {
       const org = await getOrg(db, query.org);
       if (mailer) return forgotPage(org);
@@ -98,7 +99,7 @@ export const pageRoutes: Routes = async (app, { db, mailer, redirectUris }) => {
 
   app.post(
     '/auth/forgot-password',
-    { config, schema: { hide: true, querystring: orgQuery, body: z.object({ email }) } },
+    { config, schema: { ...aPage, querystring: orgQuery, body: z.object({ email }) } },
     async ({ query, body, ip }, reply) => {
       const org = await getOrg(db, query.org);
       try {
@@ -116,7 +117,7 @@ export const pageRoutes: Routes = async (app, { db, mailer, redirectUris }) => {
 
   app.get(
     '/auth/set-password',
-    { config, schema: { hide: true, querystring: linkQuery } },
+    { config, schema: { ...aPage, querystring: linkQuery } },
     async ({ query }) => {
       const user = await ownerOfLink(db, query.token);
       return setPasswordPage(await getOrg(db, user.orgId), user);
@@ -125,7 +126,7 @@ export const pageRoutes: Routes = async (app, { db, mailer, redirectUris }) => {
 
   app.post(
     '/auth/set-password',
-    { config, schema: { hide: true, querystring: linkQuery, body: z.object({ password }) } },
+    { config, schema: { ...aPage, querystring: linkQuery, body: z.object({ password }) } },
     async ({ query, body }, reply) => {
       const user = await ownerOfLink(db, query.token);
       const org = await getOrg(db, user.orgId);

@@ -47,7 +47,7 @@ export interface Tables {
     }
   >;
   sessions: { id: Generated<string>; userId: string; refreshHash: string; expiresAt: string };
-  tokens: Stored<Secret, { sessionId: string | null; expiresAt: Generated<string> }>;
+  tokens: Stored<Secret, { sessionId: string | null; expiresAt: string | null }>;
   signInCodes: Secret & { challenge: string; redirectUri: string };
   passwordLinks: Secret;
   tries: { key: string; count: number; expiresAt: string };

@@ -6,8 +6,11 @@ const KEEP_SYNCED_PHOTOS_DAYS = 30;
 const MOST_DOWNLOADED_BYTES = 200 * 1024 * 1024;
 
 /** Once a day, frees what the server holds and this phone no longer needs. */
-export async function tidyUp({ db, device, clock, userId }: Core): Promise<void> {
-  const now = clock.now();
+export async function tidyUp({ db, device, userId }: Core): Promise<void> {
+  // The server's time, so that a wrong clock on the phone can never delete anything early.
+  const pulledAt = await db.read(({ settings }) => settings.get('pulledAt'));
+  if (!pulledAt) return;
+  const now = Date.parse(pulledAt);
   const daysAgo = (days: number) => new Date(now - days * DAY_MS).toISOString();
   const tidiedAt = await db.read(({ settings }) => settings.get('tidiedAt'));
   if (Math.abs(now - (tidiedAt ?? 0)) < DAY_MS) return;

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { cardSurface, colors, space } from '@/theme';
+import { cardSurface, colors, sizes, space } from '@/theme';
 import { Chip, type Option } from './Chip';
 
 interface SegmentsProps<Value> {
@@ -28,7 +28,7 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
           label={option.label}
           isChosen={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.segment}
+          style={[styles.segment, options.length === 2 && styles.half]}
         />
       ))}
     </ScrollView>
@@ -38,5 +38,6 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
 const styles = StyleSheet.create({
   track: { ...cardSurface, flexGrow: 0, flexShrink: 0 },
   line: { flexGrow: 1, padding: space.xs },
+  half: { minWidth: sizes.segment },
   segment: { paddingHorizontal: space.s, backgroundColor: colors.card },
 });

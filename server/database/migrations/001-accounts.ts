@@ -35,7 +35,7 @@ create table tokens (
   hash text primary key,
   user_id uuid not null references users,
   session_id uuid references sessions on delete cascade,
-  expires_at timestamptz not null default 'infinity'
+  expires_at timestamptz
 );
 create index on tokens (session_id);
 
