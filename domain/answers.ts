@@ -50,6 +50,7 @@ export function shownMediaId(picture: PhotoAnswer): string {
 
 export function mediaIdsIn(answers: Answers): string[] {
   return Object.values(answers)
+    .filter((answer) => typeof answer === 'object')
     .flatMap(picturesIn)
     .flatMap(({ id, annotatedId }) => (annotatedId ? [id, annotatedId] : [id]));
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { agentSchema, type Agent } from './assistant';
 import { dashboardSchema } from './dashboards';
 import { formSchema } from './forms';
-import { slugSchema, titleSchema } from './primitives';
+import { listOf, slugSchema, titleSchema } from './primitives';
 import { reportTemplateSchema } from './reports';
 import { workflowSchema } from './workflows';
 
@@ -16,12 +16,12 @@ export const appDefinitionSchema = z.strictObject({
   id: slugSchema,
   name: titleSchema,
   icon: slugSchema.default('apps-outline'),
-  tabs: z.array(tabSchema).min(1).default(['forms']),
-  forms: z.array(formSchema).default([]),
-  workflows: z.array(workflowSchema).default([]),
-  agents: z.array(agentSchema).default([]),
-  dashboards: z.array(dashboardSchema).default([]),
-  reports: z.array(reportTemplateSchema).default([]),
+  tabs: listOf(z.array(tabSchema).min(1)).default(['forms']),
+  forms: listOf(z.array(formSchema)).default([]),
+  workflows: listOf(z.array(workflowSchema)).default([]),
+  agents: listOf(z.array(agentSchema)).default([]),
+  dashboards: listOf(z.array(dashboardSchema)).default([]),
+  reports: listOf(z.array(reportTemplateSchema)).default([]),
 });
 export type AppDefinition = z.infer<typeof appDefinitionSchema>;
 

@@ -1,17 +1,19 @@
 import { z } from 'zod';
 import { limits } from './limits';
-import { slugSchema, titleSchema, uuidSchema } from './primitives';
+import { listOf, slugSchema, titleSchema, uuidSchema } from './primitives';
 import { cleanText } from './text';
 
 export const agentSchema = z.strictObject({
   id: slugSchema,
   name: titleSchema,
   systemPrompt: z.string().overwrite(cleanText).max(limits.textCharacters),
-  dataScopes: z
-    .array(z.string().regex(/^(tasks|form:[\w-]+)$/, 'Use "tasks" or "form:<form id>"'))
-    .default([]),
-  actions: z.array(z.strictObject({ name: slugSchema, workflowId: slugSchema })).default([]),
-  suggestions: z.array(titleSchema).max(6).optional(),
+  dataScopes: listOf(
+    z.array(z.string().regex(/^(tasks|form:[\w-]+)$/, 'Use "tasks" or "form:<form id>"')),
+  ).default([]),
+  actions: listOf(z.array(z.strictObject({ name: slugSchema, workflowId: slugSchema }))).default(
+    [],
+  ),
+  suggestions: listOf(z.array(titleSchema).max(6)).optional(),
 });
 export type AgentDef = z.infer<typeof agentSchema>;
 

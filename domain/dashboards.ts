@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { fieldKeySchema, slugSchema, titleSchema } from './primitives';
+import { fieldKeySchema, listOf, slugSchema, titleSchema } from './primitives';
 
 export const widgetSchema = z.strictObject({
   title: titleSchema.optional(),
@@ -14,7 +14,7 @@ export type Widget = z.infer<typeof widgetSchema>;
 export const dashboardSchema = z.strictObject({
   id: slugSchema,
   title: titleSchema.optional(),
-  widgets: z.array(widgetSchema).min(1).max(50),
+  widgets: listOf(z.array(widgetSchema).min(1).max(50)),
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;
 

@@ -3,7 +3,7 @@ import type { Answers } from './answers';
 import { conditionSchema } from './conditions';
 import { limits } from './limits';
 import { isPattern } from './patterns';
-import { fieldKeySchema, noteSchema, slugSchema, titleSchema } from './primitives';
+import { fieldKeySchema, listOf, noteSchema, slugSchema, titleSchema } from './primitives';
 
 const DEFAULT_MAX_PHOTOS = 10;
 
@@ -30,11 +30,12 @@ export const fieldSchema = z.strictObject({
     .max(500)
     .refine(isPattern, 'Not a valid regex (lookarounds and backreferences are not supported)')
     .optional(),
-  options: z
-    .array(titleSchema)
-    .min(1)
-    .max(limits.optionsPerField, `A field may have ${limits.optionsPerField} options at most`)
-    .optional(),
+  options: listOf(
+    z
+      .array(titleSchema)
+      .min(1)
+      .max(limits.optionsPerField, `A field may have ${limits.optionsPerField} options at most`),
+  ).optional(),
   maxPhotos: z.int().min(1).max(50).optional(),
   visibleIf: conditionSchema.optional(),
 });
@@ -46,10 +47,12 @@ export const formSchema = z.strictObject({
   title: titleSchema,
   titleField: fieldKeySchema.optional(),
   sharedHistory: z.boolean().default(false),
-  fields: z
-    .array(fieldSchema)
-    .min(1)
-    .max(limits.fieldsPerForm, `A form may have ${limits.fieldsPerForm} fields at most`),
+  fields: listOf(
+    z
+      .array(fieldSchema)
+      .min(1)
+      .max(limits.fieldsPerForm, `A form may have ${limits.fieldsPerForm} fields at most`),
+  ),
 });
 
 /** One published version of a form. It never changes. */

@@ -22,6 +22,21 @@ export const instantSchema = z.iso
   .datetime({ offset: true })
   .regex(PLAUSIBLE_YEAR, 'The year is out of range');
 
+const MOST_BAD_ITEMS = 20;
+
+/** A list that is read only as far as its twentieth bad item, so that a file of junk cannot fill memory with errors. */
+export function listOf<List extends z.ZodArray>(list: List) {
+  return z.preprocess((items) => {
+    if (!Array.isArray(items)) return items;
+    let bad = 0;
+    return items.filter((item) => {
+      if (bad === MOST_BAD_ITEMS) return false;
+      if (!z.validate(list.element, item)) bad += 1;
+      return true;
+    });
+  }, list);
+}
+
 export function isDay(value: unknown): value is string {
   return daySchema.safeParse(value).success;
 }

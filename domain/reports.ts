@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { daySchema, emailSchema, slugSchema, titleSchema, uuidSchema } from './primitives';
+import { daySchema, emailSchema, listOf, slugSchema, titleSchema, uuidSchema } from './primitives';
 
 export const reportTemplateSchema = z.strictObject({
   id: slugSchema,
   title: titleSchema,
   formId: slugSchema,
-  recipients: z.array(emailSchema).max(100).default([]),
+  recipients: listOf(z.array(emailSchema).max(100)).default([]),
   schedule: titleSchema.optional(),
 });
 export type ReportTemplate = z.infer<typeof reportTemplateSchema>;

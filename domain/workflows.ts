@@ -4,6 +4,7 @@ import type { User } from './people';
 import {
   emailSchema,
   fieldKeySchema,
+  listOf,
   noteSchema,
   slugSchema,
   titleSchema,
@@ -17,7 +18,7 @@ function stepOfKind<Kind extends string, Config extends z.ZodType>(kind: Kind, c
 
 const approvalSchema = z.strictObject({
   title: titleSchema.optional(),
-  approvers: z.array(emailSchema).min(1).optional(),
+  approvers: listOf(z.array(emailSchema).min(1)).optional(),
 });
 const notifySchema = z.strictObject({
   to: z.enum(['starter', 'managers', 'everyone']),
@@ -45,7 +46,7 @@ export const workflowSchema = z.strictObject({
   formId: slugSchema.optional(),
   when: conditionSchema.omit({ op: true }).optional(),
   schedule: titleSchema.optional(),
-  steps: z.array(stepSchema).min(1).max(100),
+  steps: listOf(z.array(stepSchema).min(1).max(100)),
 });
 export type WorkflowDef = z.infer<typeof workflowSchema>;
 

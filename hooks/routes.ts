@@ -9,7 +9,8 @@ import type { ReportTemplate } from '@waypost/domain/reports';
 import type { Task } from '@waypost/domain/tasks';
 import type { NewDraft } from '@/services/business/drafts';
 
-export type DraftSource = NewDraft | { draftId: string; leftBehind?: string[] };
+export type DraftSource =
+  NewDraft | { draftId: string; taskId?: string | null; leftBehind?: string[] };
 
 export type Routes = {
   AppList: undefined;

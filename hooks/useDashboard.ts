@@ -6,9 +6,13 @@ import { useLiveQuery } from './useLiveQuery';
 import { useRefreshing } from './useRefreshing';
 
 export function useDashboard(app: AppDef, dashboard: Dashboard, period: Period) {
-  const { dashboards } = useServices();
+  const { dashboards, sync } = useServices();
   const key = [dashboard.id, app.version, period].join(' ');
-  const { failure, pull } = useRefreshing(key, () => dashboards.refresh(dashboard.id, period));
+  const { failure, pull } = useRefreshing(key, () => {
+    // Brings a changed dashboard, and the user's own work from their other phone.
+    void sync.run();
+    return dashboards.refresh(dashboard.id, period);
+  });
   const figures = useLiveQuery({
     on: ['settings', 'submissions', 'queued'],
     key,

@@ -74,7 +74,11 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
   answerErrors(app);
   guardRoutes(app, context);
 
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 4 },
+    globalDecompression: false,
+  });
   await app.register(swagger, { openapi, transform: jsonSchemaTransform });
   for (const routes of features) await app.register(routes, context);
   return app;

@@ -2,7 +2,7 @@ import { APP_REDIRECT_URI } from '@waypost/domain/auth';
 import type { Logger } from 'pino';
 import { createCatalogs, type Catalogs } from './apps/catalog';
 import { createModel, type Model } from './assistant/model';
-import { findCaller, type Caller } from './auth/callers';
+import { createCallerFinder, type Caller } from './auth/callers';
 import { connect, type Connection } from './database/connect';
 import { createLog } from './log';
 import { createMailer, type Mailer } from './mail/mailer';
@@ -34,7 +34,7 @@ export function createContext(settings: Settings): Context {
     publicUrl: settings.PUBLIC_URL,
     trustProxy: settings.TRUST_PROXY,
     redirectUris: [APP_REDIRECT_URI],
-    findCaller: (token) => findCaller(connection.db, token),
+    findCaller: createCallerFinder(connection.db),
     catalogs: createCatalogs(connection.db),
     media: settings.MEDIA_DIR ? createFolderStore(settings.MEDIA_DIR) : createS3Store(settings),
     printPdf: createPrinter(settings.CHROMIUM_PATH),

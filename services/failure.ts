@@ -6,6 +6,7 @@ type FailureCode =
   | 'photo_missing'
   | 'storage_full'
   | 'answers_too_large'
+  | 'already_submitted'
   | 'sign_in_cancelled'
   | 'report_needs_server'
   | 'report_failed'

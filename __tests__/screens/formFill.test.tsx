@@ -1,12 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as fieldCard from '@/components/ui/form/FieldCard';
-import { findField, findText, press, renderInspection } from '../support/renderApp';
+import { findField, findText, happen, press, renderInspection } from '../support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 
 async function type(label, text) {
   const field = await findField(label);
-  await act(async () => fireEvent.changeText(field, text));
+  await happen(() => fireEvent.changeText(field, text));
 }
 
 const leave = async (label) => fireEvent(await findField(label), 'blur');
@@ -80,7 +80,7 @@ describe('a draft is saved', () => {
   test('on going to the background', async () => {
     const { phone, stored } = await renderInspection();
     await type('Notes', 'Half done');
-    await act(async () => phone.hardware.events.emit('lifecycle', false));
+    await happen(() => phone.hardware.events.emit('lifecycle', false));
     expect(await stored()).toHaveLength(1);
   });
 });

@@ -1,6 +1,6 @@
 import { whileDatabaseIsDown } from '@/dev/server/databases';
 import { fixedToken, TEST_PASSWORD } from '@/dev/server/standInSignIn';
-import { findCaller } from '@/server/auth/callers';
+import { createCallerFinder } from '@/server/auth/callers';
 import { digest } from '@/server/auth/secrets';
 import { clientFor } from '../support/client';
 import { eventually } from '../support/eventually';
@@ -99,7 +99,7 @@ describe('signing in', () => {
 
   test('does not work with a stand-in token on the production check', async () => {
     expect(
-      await findCaller(server.db, fixedToken({ org: org.id, role: 'admin', name: 'Ivan' })),
+      await createCallerFinder(server.db)(fixedToken({ org: org.id, role: 'admin', name: 'Ivan' })),
     ).toBeUndefined();
   });
 });

@@ -104,6 +104,10 @@ test('several mistakes are named at once', async () => {
   expect(places).toEqual(['forms[0].fields[0].regex', 'forms[1].titleField']);
 });
 
+test('a definition of two million junk items is refused after the first twenty', async () => {
+  expect(await placesOfMistakes((app) => (app.forms = Array(2_000_000).fill(0)))).toHaveLength(20);
+});
+
 test('a refused definition changes nothing', async () => {
   await org.publish(({ forms }) => {
     forms[0].title = 'Renamed';

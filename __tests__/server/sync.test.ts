@@ -28,12 +28,12 @@ test('a pull brings only what changed since its cursor', async () => {
 });
 
 test('a history longer than one page arrives whole', async () => {
-  for (let batch = 0; batch < 6; batch += 1) {
+  for (let batch = 0; batch < 9; batch += 1) {
     await org.worker.post('/submissions/batch', {
       submissions: Array.from({ length: 500 }, () => inspection()),
     });
   }
-  expect(await idsHeldBy(org.manager)).toHaveLength(3000);
+  expect(await idsHeldBy(org.manager)).toHaveLength(4500);
 });
 
 test('a reader misses nothing while writers commit out of order', async () => {

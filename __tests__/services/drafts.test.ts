@@ -43,13 +43,30 @@ test('an autosave just after Submit changes nothing', async () => {
   ]);
 });
 
-test('a second editor cannot turn a submission back into a draft', async () => {
-  const first = await phone.fillInspection();
-  await first.save();
-  const second = await phone.services.drafts.resume(first.draft.id);
-  await first.submit();
-  answer(second, 'notes', 'Late');
-  await expect(second.save()).rejects.toThrow('has been submitted');
+describe('a draft open on two screens', () => {
+  let first, second;
+  beforeEach(async () => {
+    first = await phone.fillInspection();
+    await first.save();
+    second = await phone.services.drafts.resume(first.draft.id);
+  });
+
+  test('keeps what was typed on both', async () => {
+    answer(second, 'notes', 'From the second');
+    await second.close();
+    answer(first, 'pressure', 4);
+    await first.close();
+    expect((await phone.stored(first.draft.id)).values).toMatchObject({
+      notes: 'From the second',
+      pressure: 4,
+    });
+  });
+
+  test('says so when the other has already submitted it', async () => {
+    await second.submit();
+    answer(first, 'notes', 'Late');
+    await expect(first.submit()).rejects.toMatchObject({ code: 'already_submitted' });
+  });
 });
 
 test('a disk that fills during Submit gives a named error, and the draft stays', async () => {

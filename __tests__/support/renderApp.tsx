@@ -24,7 +24,17 @@ export const findField = (label) => screen.findByLabelText(label, {}, PATIENT);
 
 export async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name }, PATIENT);
-  await act(async () => fireEvent.press(control));
+  await happen(() => fireEvent.press(control));
+}
+
+/** Lets an event, and the database work that it sets off, run to the end. */
+export async function happen(event) {
+  await act(async () => {
+    event();
+    await phone.idle();
+  });
+  // What was rendered as a result starts reads of its own.
+  await act(() => phone.idle());
 }
 
 /** The whole app on real SQLite, as a worker who synced earlier and now has no signal. */
@@ -55,5 +65,6 @@ export async function renderInspection(options) {
   await renderApp(options);
   await press('New: Pump inspection');
   await findField('Pump');
+  await happen(() => {});
   return { phone, stored: () => phone.services.db.read(({ submissions }) => submissions.all()) };
 }

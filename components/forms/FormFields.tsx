@@ -1,4 +1,5 @@
 import type { Answers } from '@waypost/domain/answers';
+import { groupBy } from '@waypost/domain/collections';
 import { Fragment, useState } from 'react';
 import type { View } from 'react-native';
 import { Waiting } from '@/components/base/Waiting';
@@ -7,6 +8,8 @@ import { useChoices } from '@/hooks/queries';
 import { canBeHidden } from '@/services/business/preferences';
 import { FormField } from './FormField';
 import { LastVisit } from './LastVisit';
+
+const CARDS_A_GROUP = 24;
 
 interface FormFieldsProps {
   onCard(key: string, card: View | null): void;
@@ -19,7 +22,7 @@ export function FormFields({ onCard }: FormFieldsProps) {
   if (!choices) return <Waiting />;
 
   const hiddenKeys = choices.hiddenFields[form.id] ?? [];
-  return form.fields.map((field) => (
+  const cards = form.fields.map((field) => (
     <Fragment key={field.key}>
       <FormField
         field={field}
@@ -30,4 +33,7 @@ export function FormFields({ onCard }: FormFieldsProps) {
       {field.key === form.titleField && <LastVisit titleField={field} onFound={setEarlier} />}
     </Fragment>
   ));
+  // To reach one card, React steps over all of its siblings. In groups, there are few.
+  const groups = groupBy(cards, (_card, index) => Math.floor(index / CARDS_A_GROUP));
+  return [...groups].map(([key, group]) => <Fragment key={key}>{group}</Fragment>);
 }

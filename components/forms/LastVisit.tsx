@@ -44,7 +44,8 @@ export function LastVisit({ titleField, onFound }: LastVisitProps) {
           detail={spelling.instant(otherDraft.submission.updatedAt)}
           action={{
             label: t('history.resume'),
-            onPress: () => go.replace('Form', { draftId: otherDraft.submission.id }),
+            onPress: () =>
+              go.replace('Form', { draftId: otherDraft.submission.id, taskId: draft.taskId }),
           }}
         />
       )}

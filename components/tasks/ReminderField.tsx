@@ -4,6 +4,7 @@ import { Banner } from '@/components/base/Banner';
 import { InstantInput } from '@/components/ui/form/DateInput';
 import { FieldCard } from '@/components/ui/form/FieldCard';
 import { useDevice } from '@/contexts/session';
+import { useNow } from '@/hooks/useNow';
 import { usePermission } from '@/hooks/usePermission';
 
 interface ReminderFieldProps {
@@ -15,8 +16,13 @@ interface ReminderFieldProps {
 export function ReminderField({ value, error, onChange }: ReminderFieldProps) {
   const { t } = useTranslation();
   const label = t('tasks.fields.remindAt');
+  const hasPassed = Date.parse(value ?? '') < useNow();
   return (
-    <FieldCard label={label} error={error}>
+    <FieldCard
+      label={label}
+      error={error}
+      hint={hasPassed && !error ? t('tasks.reminderOver') : undefined}
+    >
       <InstantInput
         label={label}
         value={value ?? undefined}

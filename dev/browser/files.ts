@@ -42,8 +42,10 @@ export const files: Files = {
   },
   freeBytes: () => undefined,
   async upload(path, { url, headers, signal, onProgress }) {
-    onProgress(0);
-    const response = await fetch(url, { method: 'PUT', headers, signal, body: await read(path) });
+    const body = await read(path);
+    // `fetch` takes the whole file at once, and reports nothing more.
+    if (body) onProgress(body.size, body.size);
+    const response = await fetch(url, { method: 'PUT', headers, signal, body });
     return { status: response.status, body: await response.text() };
   },
   async download(path, { url, headers, signal }) {

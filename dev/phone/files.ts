@@ -49,7 +49,7 @@ export function filesOn({ files }: Disk, gate: Gate): Files {
         responseType: 'text',
         validateStatus: null,
         maxRedirects: 0,
-        onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+        onUploadProgress: ({ loaded, total = loaded }) => onProgress(loaded, total),
       });
       return { status, body: data };
     },

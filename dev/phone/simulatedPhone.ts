@@ -1,4 +1,5 @@
 import type { Answers } from '@waypost/domain/answers';
+import { setImmediate } from 'node:timers/promises';
 import type { NewDraft } from '@/services/business/drafts';
 import type { DraftEditor } from '@/services/business/draftEditor';
 import type { Device } from '@/services/device/device';
@@ -22,6 +23,7 @@ export class SimulatedPhone {
   /** Called before each database, file or network call, which fails if this throws. */
   beforeCall: (call: string) => void | Promise<void> = () => {};
   private launches = 0;
+  private callCount = 0;
 
   constructor(
     private readonly apiUrl: string,
@@ -33,6 +35,9 @@ export class SimulatedPhone {
   private launch(): Session {
     const launch = this.launches;
     const device = deviceOn(this.hardware, this.apiUrl, async (call) => {
+      // On a phone each of these calls crosses to native code, and other work runs meanwhile.
+      await setImmediate();
+      this.callCount += 1;
       if (launch === this.launches) await this.beforeCall(call);
       if (launch !== this.launches) throw new Error('The app was killed');
     });
@@ -48,6 +53,14 @@ export class SimulatedPhone {
   async signIn(org: string, login: Login): Promise<void> {
     this.hardware.login = login;
     await this.session.signIn(org);
+  }
+
+  /** Resolves once the app has stopped making calls. */
+  async idle(): Promise<void> {
+    for (let seen = -1; seen !== this.callCount;) {
+      seen = this.callCount;
+      for (let turn = 0; turn < 5; turn += 1) await setImmediate();
+    }
   }
 
   /** From this instant, nothing that the running app tries reaches the disk or the network. */

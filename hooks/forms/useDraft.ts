@@ -15,7 +15,8 @@ export function useDraft(source: DraftSource): Opened {
   const [opened, setOpened] = useState<Opened>({});
 
   useEffect(() => {
-    const opening = 'draftId' in source ? drafts.resume(source.draftId) : drafts.start(source);
+    const opening =
+      'draftId' in source ? drafts.resume(source.draftId, source.taskId) : drafts.start(source);
     opening.then(
       (editor) => setOpened({ editor }),
       (error: unknown) => setOpened({ failure: reasonFor(error) }),

@@ -38,6 +38,7 @@ export const delivery = {
       'A photo’s file is no longer on this phone. Reopen a copy to take it again or send the rest.',
     storage_full: 'This phone’s storage is full. Free some space, then try again.',
     answers_too_large: 'The answers are over the limit of 128 KB. Shorten the longest ones.',
+    already_submitted: 'This draft has already been submitted, so it cannot change.',
     sign_in_cancelled: 'Sign-in was not finished.',
     report_needs_server:
       'This range is more than the phone holds or can print. Connect and sync, or choose fewer days.',

@@ -44,6 +44,7 @@ export const teamwork = {
     reminders: 'Reminders',
     reminderBody: 'Task reminder',
     reminderPast: 'Choose a time that is still ahead',
+    reminderOver: 'This time has passed',
     notificationsOff: 'Notifications are off, so this phone will not remind you',
     exactAlarms: 'Reminders may come late unless Waypost is allowed to set alarms',
   },

@@ -39,6 +39,7 @@ export const delivery = {
       'El archivo de una foto ya no está en el teléfono. Abre una copia para repetirla o enviar el resto.',
     storage_full: 'El almacenamiento está lleno. Libera espacio y reinténtalo.',
     answers_too_large: 'Las respuestas superan el límite de 128 KB. Acorta las más largas.',
+    already_submitted: 'Este borrador ya se envió y no se puede cambiar.',
     sign_in_cancelled: 'No se completó el inicio de sesión.',
     report_needs_server:
       'El teléfono no tiene o no puede imprimir todo este periodo. Conéctate y sincroniza, o elige menos días.',

@@ -44,6 +44,7 @@ export const teamwork = {
     reminders: 'Recordatorios',
     reminderBody: 'Recordatorio de tarea',
     reminderPast: 'Elige una hora futura',
+    reminderOver: 'Esta hora ya pasó',
     notificationsOff: 'Las notificaciones están desactivadas: este teléfono no te avisará',
     exactAlarms: 'Los recordatorios pueden retrasarse si Waypost no puede fijar alarmas',
   },

@@ -40,6 +40,7 @@ export const delivery = {
     storage_full: 'La mémoire du téléphone est pleine. Libérez de l’espace, puis réessayez.',
     answers_too_large:
       'Les réponses dépassent la limite de 128 Ko. Raccourcissez les plus longues.',
+    already_submitted: 'Ce brouillon a déjà été envoyé et ne peut plus changer.',
     sign_in_cancelled: 'La connexion n’a pas abouti.',
     report_needs_server:
       'Cette période dépasse ce que le téléphone contient ou peut imprimer. Synchronisez, ou choisissez moins de jours.',

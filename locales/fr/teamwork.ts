@@ -44,6 +44,7 @@ export const teamwork = {
     reminders: 'Rappels',
     reminderBody: 'Rappel de tâche',
     reminderPast: 'Choisissez une heure à venir',
+    reminderOver: 'Cette heure est passée',
     notificationsOff: 'Les notifications sont désactivées : ce téléphone ne vous avertira pas',
     exactAlarms: 'Les rappels peuvent être en retard si Waypost ne peut pas définir d’alarmes',
   },

@@ -1,5 +1,4 @@
 import { chatMessageSchema, type ChatMessage, type Question } from '@waypost/domain/assistant';
-
 import type { Caller } from '../auth/callers';
 import type { Database } from '../database/connect';
 

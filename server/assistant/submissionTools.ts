@@ -96,10 +96,8 @@ export const totalSubmissions = defineTool(
     .refine(({ agg, fieldKey }) => agg === 'count' || fieldKey, 'sum and avg need a fieldKey'),
   async (scope, input) => {
     const { submissions, covers } = select(scope, input, [input.fieldKey, input.groupBy]);
-    const groups = await totalsOf(submissions, {
-      ...input,
-      type: input.groupBy || input.byDay ? 'bar' : 'kpi',
-    });
+    const type = input.groupBy || input.byDay ? 'bar' : 'kpi';
+    const [groups = []] = await totalsOf(scope.db, submissions, [{ ...input, type }]);
     const shown = bounded(
       groups.map((group) => ({
         key: group.key,

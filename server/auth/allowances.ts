@@ -1,7 +1,8 @@
 import { Refusal } from '@waypost/domain/refusals';
 import { sql } from 'kysely';
 import type { Database } from '../database/connect';
-import { anyOf, fromNow } from '../database/expressions';
+import { anyOf } from '../database/expressions';
+import { prepare } from '../database/prepare';
 import { digest } from './secrets';
 
 const WINDOW = '15 minutes';
@@ -12,22 +13,18 @@ export interface Allowance {
   tries: number;
 }
 
+const countTry = prepare<{ count: number }>(`
+  insert into tries values ($1, 1, now() + interval '${WINDOW}')
+  on conflict (key) do update set
+    count = case when tries.expires_at > now() then tries.count + 1 else 1 end,
+    expires_at = case when tries.expires_at > now() then tries.expires_at else excluded.expires_at end
+  returning count`);
+
 /** Stops at the first allowance that is used up, so put the narrowest first. */
 export async function spendTry(db: Database, allowances: Allowance[]): Promise<void> {
   for (const { key, tries } of allowances) {
-    const { count } = await db
-      .insertInto('tries')
-      .values({ key: digest(key), count: 1, expiresAt: fromNow(WINDOW) })
-      .onConflict((conflict) =>
-        conflict.column('key').doUpdateSet({
-          count: sql`case when tries.expires_at > now() then tries.count + 1 else 1 end`,
-          expiresAt: sql`case when tries.expires_at > now()
-            then tries.expires_at else excluded.expires_at end`,
-        }),
-      )
-      .returning('count')
-      .executeTakeFirstOrThrow();
-    if (count > tries) {
+    const [spent] = await countTry(db, [digest(key)]);
+    if (spent && spent.count > tries) {
       throw new Refusal('too_many_requests', `Too many tries. Wait ${WINDOW}, then try again.`);
     }
   }

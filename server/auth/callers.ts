@@ -1,4 +1,5 @@
 import type { Org, User } from '@waypost/domain/people';
+import DataLoader from 'dataloader';
 import type { Database } from '../database/connect';
 import { prepare } from '../database/prepare';
 import { digest } from './secrets';
@@ -8,15 +9,27 @@ export interface Caller extends Omit<User, 'disabled'>, Pick<Org, 'timeZone' | '
   catalogTag: string;
 }
 
-const selectCaller = prepare<Caller>(`
-  select users.id, org_id, email, display_name, role, time_zone, history_days, catalog_tag
-  from tokens
-  join users on users.id = tokens.user_id
-  join orgs on orgs.id = users.org_id
-  where hash = $1 and (expires_at is null or expires_at > now()) and not disabled`);
+const selectCallers = prepare<{ caller: Caller | null }>(`
+  select (
+    select json_build_object('id', users.id, 'orgId', org_id, 'email', email, 'role', role,
+      'displayName', display_name, 'timeZone', time_zone, 'historyDays', history_days,
+      'catalogTag', catalog_tag)
+    from tokens
+    join users on users.id = tokens.user_id
+    join orgs on orgs.id = users.org_id
+    where hash = asked and (expires_at is null or expires_at > now()) and not disabled
+  ) as caller
+  from unnest($1::text[]) with ordinality as hashes (asked, place)
+  order by place`);
 
-/** Asked of the database on every call, so that disabling someone takes effect at once. */
-export async function findCaller(db: Database, token: string): Promise<Caller | undefined> {
-  const [caller] = await selectCaller(db, [digest(token)]);
-  return caller;
+/**
+ * Asks the database on every call and caches nothing, so that disabling someone takes effect at
+ * once. Calls that arrive together share one query.
+ */
+export function createCallerFinder(db: Database): (token: string) => Promise<Caller | undefined> {
+  const loader = new DataLoader((hashes: readonly string[]) => selectCallers(db, [hashes]), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+  return async (token) => (await loader.load(digest(token))).caller ?? undefined;
 }

@@ -25,9 +25,7 @@ export const dashboardRoutes: Routes = async (app, { db, catalogs }) => {
       const everyones = withinDays(submissionsOf(db, caller.orgId), query);
       const counted = query.exclude ? everyones.where('userId', '!=', caller.id) : everyones;
       return {
-        widgets: await Promise.all(
-          widgets.map(async (widget) => ({ groups: await totalsOf(counted, widget) })),
-        ),
+        widgets: (await totalsOf(db, counted, widgets)).map((groups) => ({ groups })),
         appVersion,
         updatedAt: new Date().toISOString(),
       };

@@ -1,46 +1,51 @@
 import {
   groupingOf,
   groupsFrom,
+  type AnswerTotal,
   type Group,
-  type Grouping,
   type Widget,
 } from '@waypost/domain/dashboards';
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
+import type { Database } from '../database/connect';
 import { notReplaced, type SubmissionQuery } from '../submissions/queries';
 
+const NOTHING: Group = { key: '', count: 0, sum: 0 };
+
 function answerTo(key: string) {
-  return sql`(answers -> ${key}::text)`;
+  return sql`answers -> ${key}::text`;
 }
 
-function groupedBy(grouping: Grouping) {
-  if (grouping === 'none') return sql`null`;
-  return grouping === 'day' ? sql`day` : answerTo(grouping.fieldKey);
-}
-
-/** A blank is not a zero, and an unticked box is not counted. */
-function isCounted({ fieldKey, agg }: Widget) {
-  if (!fieldKey) return sql<SqlBool>`true`;
-  if (agg === 'count') return sql<SqlBool>`${answerTo(fieldKey)} <> 'false'`;
-  return isNumber(fieldKey);
-}
-
-function isNumber(key: string) {
-  return sql<SqlBool>`jsonb_typeof(${answerTo(key)}) = 'number'`;
-}
-
-export async function totalsOf(submissions: SubmissionQuery, widget: Widget): Promise<Group[]> {
-  const { formId, fieldKey } = widget;
+/** What one submission gives a widget: the group that it falls in, and the value to count. */
+function shareOf(widget: Widget, index: number) {
+  const { formId, fieldKey, agg } = widget;
   const grouping = groupingOf(widget);
-  const sum = fieldKey
-    ? sql`sum(${answerTo(fieldKey)}::numeric) filter (where ${isNumber(fieldKey)})`
-    : sql`0`;
-  const totals = notReplaced(submissions)
-    .select([
-      groupedBy(grouping).as('answer'),
-      sql<number>`count(*)`.as('count'),
-      sql<number>`coalesce(${sum}, 0)::float8`.as('sum'),
-    ])
-    .where('formId', '=', formId)
-    .where(isCounted(widget));
-  return groupsFrom(await (grouping === 'none' ? totals : totals.groupBy('answer')).execute());
+  const group =
+    typeof grouping === 'object'
+      ? answerTo(grouping.fieldKey)
+      : { none: sql`null::jsonb`, day: sql`to_jsonb(day)` }[grouping];
+  const value = fieldKey ? answerTo(fieldKey) : sql`'true'::jsonb`;
+  return sql`(${sql.lit(index)}, ${formId}, ${sql.lit(agg === 'count')}, ${group}, ${value})`;
+}
+
+/** Each widget's groups, from one pass over the submissions. A blank is not a zero, and an unticked box is not counted. */
+export async function totalsOf(
+  db: Database,
+  submissions: SubmissionQuery,
+  widgets: Widget[],
+): Promise<Group[][]> {
+  const counted = notReplaced(submissions)
+    .select(['formId', 'day', 'answers'])
+    .where('formId', 'in', [...new Set(widgets.map(({ formId }) => formId))]);
+  const { rows } = await sql<AnswerTotal & { widget: number }>`
+    select widget, answer, count(*),
+      coalesce(sum(value::numeric) filter (where jsonb_typeof(value) = 'number'), 0)::float8 as sum
+    from ${counted} as counted,
+      lateral (values ${sql.join(widgets.map(shareOf))}) as shares (widget, form, only_counts, answer, value)
+    where form = form_id and (jsonb_typeof(value) = 'number' or only_counts and value <> 'false')
+    group by widget, answer`.execute(db);
+
+  return widgets.map(({ type }, index) => {
+    const groups = groupsFrom(rows.filter(({ widget }) => widget === index));
+    return type === 'kpi' && groups.length === 0 ? [NOTHING] : groups;
+  });
 }

@@ -10,15 +10,10 @@ import { columnsFor } from './columns';
 
 // Without it, Excel reads UTF-8 as the local code page.
 const BYTE_ORDER_MARK = '\uFEFF';
-const STARTS_A_FORMULA = /^[=+\-@\t\r＝＋－＠]/;
 
-// Only text is guarded, so -0.4 stays a number.
-function asText<Cell>(cell: Cell): Cell | string {
-  return typeof cell === 'string' && STARTS_A_FORMULA.test(cell) ? `'${cell}` : cell;
-}
-
+// Text that looks like a formula gets an apostrophe. A number such as -0.4 is left alone.
 function toLines(rows: unknown[][]): string {
-  return stringify(rows, { record_delimiter: 'windows', quoted_match: /[\r\n]/ });
+  return stringify(rows, { escape_formulas: true });
 }
 
 /** Streams one form's submissions as a CSV that opens properly in Excel. */
@@ -35,9 +30,9 @@ export async function exportCsv(
   const columns = columnsFor({ versions, people: byId(people), publicUrl });
 
   async function* chunks() {
-    yield BYTE_ORDER_MARK + toLines([columns.map(([heading]) => asText(heading))]);
+    yield BYTE_ORDER_MARK + toLines([columns.map(([heading]) => heading)]);
     for await (const page of pagesOf(submissions.where('formId', '=', formId))) {
-      yield toLines(page.map((row) => columns.map(([, cellOf]) => asText(cellOf(row)))));
+      yield toLines(page.map((row) => columns.map(([, cellOf]) => cellOf(row))));
     }
   }
   return Readable.from(chunks(), { objectMode: false });

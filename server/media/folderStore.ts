@@ -1,13 +1,15 @@
 import { DAY_MS } from '@waypost/domain/days';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import { access, constants, mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { MediaStore } from './store';
+import { syncFolder } from './syncFolder';
 
-const WRITE_BUFFER_BYTES = 256 * 1024;
+// Room for a whole photo, so that a busy disk takes it in one or two writes.
+const WRITE_BUFFER_BYTES = 1024 * 1024;
 
 export function createFolderStore(root: string): MediaStore {
   const incoming = join(root, '.incoming');
@@ -26,12 +28,10 @@ export function createFolderStore(root: string): MediaStore {
     async put(key, bytes) {
       const partial = join(incoming, randomUUID());
       const path = join(root, key);
-      const file = await open(partial, 'wx');
+      const file = createWriteStream(partial, { flush: true, highWaterMark: WRITE_BUFFER_BYTES });
+      await once(file, 'open');
       try {
-        await pipeline(
-          Readable.from(bytes),
-          createWriteStream('', { fd: file, flush: true, highWaterMark: WRITE_BUFFER_BYTES }),
-        );
+        await pipeline(bytes, file);
         if (await mkdir(dirname(path), { recursive: true })) await syncFolder(root);
         await rename(partial, path);
       } catch (error) {
@@ -44,12 +44,6 @@ export function createFolderStore(root: string): MediaStore {
     open: async (key) => (await open(join(root, key))).createReadStream(),
     remove: (key) => rm(join(root, key), { force: true }),
   };
-}
-
-// A file's name survives a power cut only once its folder is synced too.
-async function syncFolder(path: string): Promise<void> {
-  const folder = await open(path);
-  await folder.sync().finally(() => folder.close());
 }
 
 /** Removes what a killed process left half written. Newer files may be another process's. */

@@ -5,7 +5,7 @@ export interface MediaStore {
   /** Fails, naming the setting, when the store cannot be used. */
   check(): Promise<void>;
   /** Resolves once the bytes are durable. On failure, nothing is left under the key. */
-  put(key: string, bytes: AsyncIterable<Buffer> | Buffer): Promise<void>;
+  put(key: string, bytes: AsyncIterable<Buffer> | Buffer[]): Promise<void>;
   open(key: string): Promise<Readable>;
   remove(key: string): Promise<void>;
 }

@@ -36,7 +36,7 @@ export async function deliverReport(
 async function buildFile(context: Context, org: Org, run: StoredRun): Promise<Partial<StoredRun>> {
   const report = await gatherReport(context, org, run);
   const fileKey = `${org.id}/report-${run.id}.pdf`;
-  await context.media.put(fileKey, await context.printPdf(reportHtml(report)));
+  await context.media.put(fileKey, [await context.printPdf(reportHtml(report))]);
   return {
     fileKey,
     isPartial: report.entries.length < report.total,

@@ -1,4 +1,6 @@
+import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { promisify } from 'node:util';
 import pLimit from 'p-limit';
 
 export type Printer = (html: string) => Promise<Buffer>;
@@ -14,31 +16,24 @@ const PATIENCE_MS = 5 * 60 * 1000;
 
 export function findChromium(setting: string | undefined): string {
   const path = (setting ? [setting] : USUAL_PLACES).find(existsSync);
-  if (!path)
-    throw new Error('CHROMIUM_PATH: Chromium was not found. Install it, or set this to its path.');
-  return path;
+  if (path) return path;
+  throw new Error('CHROMIUM_PATH: Chromium was not found. Install it, or set this to its path.');
 }
 
-/** Prints one document at a time, in a Chromium that runs no scripts and reaches no network. */
+/** Prints one document at a time, each in a process of its own, so that its memory is given back. */
 export function createPrinter(chromiumPath: string | undefined): Printer {
   const inTurn = pLimit(1);
   return (html) =>
     inTurn(async () => {
-      const { chromium } = await import('playwright-core');
-      const browser = await chromium.launch({
-        executablePath: findChromium(chromiumPath),
-        // On these signals the server finishes its work, this PDF included.
-        handleSIGINT: false,
-        handleSIGTERM: false,
+      const script = ['--require', 'tsx/cjs', 'printProcess.ts', findChromium(chromiumPath)];
+      const printing = promisify(execFile)(process.execPath, script, {
+        cwd: __dirname,
+        encoding: 'buffer',
+        maxBuffer: Infinity,
+        timeout: PATIENCE_MS,
       });
-      const deadline = setTimeout(() => browser.close(), PATIENCE_MS);
-      try {
-        const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
-        await page.setContent(html, { timeout: PATIENCE_MS });
-        return await page.pdf({ preferCSSPageSize: true, printBackground: true });
-      } finally {
-        clearTimeout(deadline);
-        await browser.close();
-      }
+      // A process that dies early breaks the pipe, and its exit already reports that.
+      printing.child.stdin?.on('error', () => {}).end(html);
+      return (await printing).stdout;
     });
 }

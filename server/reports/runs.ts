@@ -2,14 +2,18 @@ import { addDays, dayIn } from '@waypost/domain/days';
 import type { Org } from '@waypost/domain/people';
 import { Refusal } from '@waypost/domain/refusals';
 import { reportRunSchema, type ReportRequest, type ReportRun } from '@waypost/domain/reports';
-import type { InsertObject } from 'kysely';
+import { sql, type InsertObject } from 'kysely';
 import type { Part } from '../apps/catalog';
 import type { Database } from '../database/connect';
-import { now } from '../database/expressions';
 import type { Tables } from '../database/tables';
 import { notFound } from '../http/errors';
 import { previousDue } from '../jobs/cron';
 import { enqueue } from '../jobs/queue';
+
+// A submission still being stored bears an earlier time than now, and must fall in the next report.
+const beforeOpenTransactions = sql<string>`(
+  select min(xact_start) - interval '1 millisecond' from pg_stat_activity
+  where datname = current_database() and backend_type = 'client backend')`;
 
 export function reportRunsOf(db: Database, orgId: string) {
   return db
@@ -67,7 +71,7 @@ export async function startScheduledReport(
     rangeTo,
     dueAt,
     lateSince: last?.cutOff,
-    cutOff: now,
+    cutOff: beforeOpenTransactions,
   });
 }
 

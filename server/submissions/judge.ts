@@ -1,5 +1,5 @@
-import type { Answers } from '@waypost/domain/answers';
-import { formVersionId, type FormDef } from '@waypost/domain/forms';
+import { mediaIdsIn, type Answers } from '@waypost/domain/answers';
+import { formVersionId, holdsPictures, type FormDef } from '@waypost/domain/forms';
 import { limits } from '@waypost/domain/limits';
 import { parseOrRefuse, Refusal, refusalNaming } from '@waypost/domain/refusals';
 import { submissionBodySchema, type SubmissionBody } from '@waypost/domain/submissions';
@@ -20,14 +20,14 @@ export interface Arrival extends SubmissionBody {
 }
 
 export interface Accepted extends Arrival {
-  form: FormDef;
   values: Answers;
+  mediaIds: string[];
 }
 
 export function readArrival(input: unknown): Arrival {
   const body = parseOrRefuse(submissionBodySchema, input);
   const json = stableJson(body);
-  return { ...body, fingerprint: digest(json), bytes: Buffer.byteLength(json) };
+  return Object.assign(body, { fingerprint: digest(json), bytes: Buffer.byteLength(json) });
 }
 
 /** Everything that can be judged without the database. Throws the refusal. */
@@ -50,10 +50,11 @@ export function judge(arrival: Arrival, catalog: Catalog): Accepted {
     }
   }
   if (mistakes.length > 0) throw refusalNaming('invalid_answers', mistakes);
-  return { ...arrival, form, values: answers };
+  const mediaIds = form.fields.some(holdsPictures) ? mediaIdsIn(answers) : [];
+  return { mediaIds, ...arrival, values: answers };
 }
 
-function formOf({ appId, formId, formVersion }: Arrival, catalog: Catalog): FormDef {
+export function formOf({ appId, formId, formVersion }: Arrival, catalog: Catalog): FormDef {
   const oldest = oldestAcceptedVersion(catalog.currentVersions.get(formId) ?? 0);
   if (formVersion < oldest) {
     throw new Refusal(

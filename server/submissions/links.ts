@@ -1,4 +1,3 @@
-import { mediaIdsIn } from '@waypost/domain/answers';
 import { byId } from '@waypost/domain/collections';
 import { Refusal } from '@waypost/domain/refusals';
 import type { Caller } from '../auth/callers';
@@ -10,7 +9,7 @@ import type { Accepted } from './judge';
 export async function loadLinkCheck(db: Database, caller: Caller, submissions: Accepted[]) {
   const { orgId, id: userId } = caller;
   const uploads = await lookUp(
-    submissions.flatMap(({ values }) => mediaIdsIn(values)),
+    submissions.flatMap(({ mediaIds }) => mediaIds),
     (ids) =>
       db
         .selectFrom('media')
@@ -38,7 +37,7 @@ export async function loadLinkCheck(db: Database, caller: Caller, submissions: A
   );
 
   return (submission: Accepted): Accepted => {
-    const { values, formId, replacesId, taskId } = submission;
+    const { mediaIds, formId, replacesId, taskId } = submission;
     if (replacesId) {
       const original = originals.get(replacesId);
       if (!original)
@@ -48,7 +47,7 @@ export async function loadLinkCheck(db: Database, caller: Caller, submissions: A
       if (original.formId !== formId)
         throw new Refusal('invalid_request', 'replacesId: Belongs to another form');
     }
-    const missing = mediaIdsIn(values).filter((id) => !uploads.has(id));
+    const missing = mediaIds.filter((id) => !uploads.has(id));
     if (missing.length > 0)
       throw new Refusal('media_missing', `Upload these first: ${missing.join(', ')}`);
     return taskId && !ownTasks.has(taskId) ? { ...submission, taskId: null } : submission;

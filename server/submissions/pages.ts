@@ -21,7 +21,7 @@ export async function* pagesOf(query: SubmissionQuery): AsyncGenerator<Listed[]>
   const inOrder = query
     .select([...SUBMISSION_COLUMNS, 'bytes', runs.as('runs')])
     .orderBy('day')
-    .orderBy('submittedAt')
+    .orderBy('submissions.submittedAt')
     .orderBy('id');
 
   let page = await inOrder.limit(FIRST_PAGE_ROWS).execute();

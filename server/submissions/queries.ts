@@ -4,7 +4,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { Catalog } from '../apps/catalog';
 import type { Caller } from '../auth/callers';
 import type { Database } from '../database/connect';
-import { ago } from '../database/expressions';
+import { ago, isoText } from '../database/expressions';
 
 /** An org's submissions, without the deleted ones. Every read starts here. */
 export function submissionsOf(db: Database, orgId: string) {
@@ -25,11 +25,11 @@ export const SUBMISSION_COLUMNS = [
   'taskId',
   'replacesId',
   'replacedById',
-  'createdAt',
-  'submittedAt',
-  'submittedAt as updatedAt',
   'day',
-  'syncedAt',
+  isoText('createdAt').as('createdAt'),
+  isoText('submittedAt').as('submittedAt'),
+  isoText('submittedAt').as('updatedAt'),
+  isoText('syncedAt').as('syncedAt'),
   sql.lit('synced' as const).as('status'),
 ] as const;
 

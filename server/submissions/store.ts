@@ -1,4 +1,3 @@
-import { mediaIdsIn } from '@waypost/domain/answers';
 import { byId } from '@waypost/domain/collections';
 import { titleOf } from '@waypost/domain/forms';
 import type { Receipt } from '@waypost/domain/submissions';
@@ -9,7 +8,7 @@ import type { Database } from '../database/connect';
 import { prepare } from '../database/prepare';
 import { completeTask } from '../tasks/tasks';
 import { startRuns, type RunStart } from '../workflows/start';
-import type { Accepted } from './judge';
+import { formOf, type Accepted } from './judge';
 
 export interface Stored extends Receipt {
   userId: string;
@@ -60,24 +59,20 @@ export async function storeSubmissions(
 }
 
 function insert(db: Database, caller: Caller, submissions: Accepted[]): Promise<Stored[]> {
-  const rows = JSON.stringify(
-    submissions.map((submission) => ({ ...submission, form: undefined })),
-  );
-  return insertRows(db, [caller.orgId, caller.id, caller.timeZone, rows]);
+  return insertRows(db, [caller.orgId, caller.id, caller.timeZone, JSON.stringify(submissions)]);
 }
 
 function hasEffects(caller: Caller, catalog: Catalog, submission: Accepted): boolean {
-  const { taskId, replacesId, values } = submission;
-  if (taskId || replacesId || mediaIdsIn(values).length > 0) return true;
+  const { taskId, replacesId, mediaIds } = submission;
+  if (taskId || replacesId || mediaIds.length > 0) return true;
   return runsStartedBy(caller, catalog, submission).length > 0;
 }
 
 async function updateLinked(
   tx: Database,
   caller: Caller,
-  { id, values, replacesId, taskId }: Accepted,
+  { id, mediaIds, replacesId, taskId }: Accepted,
 ): Promise<void> {
-  const mediaIds = mediaIdsIn(values);
   if (mediaIds.length > 0) await linkMedia(tx, [caller.orgId, id, mediaIds]);
   if (taskId) await completeTask(tx, caller, taskId, id);
   if (replacesId) {
@@ -89,9 +84,10 @@ async function updateLinked(
   }
 }
 
-function runsStartedBy(caller: Caller, { apps }: Catalog, submission: Accepted): RunStart[] {
-  const { id, appId, form, values } = submission;
-  const workflows = apps.find((app) => app.id === appId)?.workflows ?? [];
+function runsStartedBy(caller: Caller, catalog: Catalog, submission: Accepted): RunStart[] {
+  const { id, appId, values } = submission;
+  const form = formOf(submission, catalog);
+  const workflows = catalog.apps.find((app) => app.id === appId)?.workflows ?? [];
   return workflows
     .filter((workflow) => isStartedBy(workflow, submission))
     .map((workflow) => ({

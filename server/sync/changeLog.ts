@@ -6,7 +6,7 @@ import type { Database } from '../database/connect';
 import { prepare } from '../database/prepare';
 import { sharedFormIds } from '../submissions/queries';
 
-const PAGE_ROWS = 2500;
+const PAGE_ROWS = 4000;
 const PAGE_BYTES = 3 * 1024 * 1024;
 
 export interface LogMark {

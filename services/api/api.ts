@@ -35,9 +35,9 @@ export function createApi(device: Device, credentials: Credentials, events: Sess
             url: `${device.apiUrl}/media/${id}`,
             headers: { ...headers, 'Content-Type': 'image/jpeg' },
             signal,
-            onProgress(fraction) {
-              progressed();
-              onProgress(fraction);
+            onProgress(bytes, totalBytes) {
+              progressed(bytes);
+              onProgress(bytes / totalBytes);
             },
           }),
         closing.signal,
@@ -49,8 +49,13 @@ export function createApi(device: Device, credentials: Credentials, events: Sess
   async function download(path: string, file: string): Promise<void> {
     const attempt = (headers: Headers) =>
       whileProgressing(
-        (signal, onProgress) =>
-          device.files.download(file, { url: device.apiUrl + path, headers, signal, onProgress }),
+        (signal, progressed) =>
+          device.files.download(file, {
+            url: device.apiUrl + path,
+            headers,
+            signal,
+            onProgress: () => progressed(),
+          }),
         closing.signal,
       );
     try {

@@ -5,6 +5,9 @@ import type { Device } from '../device/device';
 import { Failure } from '../failure';
 
 const IDLE_MS = 20_000;
+// 64 kbit/s, the slowest link that an upload is given time for.
+const SLOWEST_BYTES_A_MS = 8;
+const MOST_BUFFERED_BYTES = 2 * 1024 * 1024;
 
 export interface Call {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
@@ -20,18 +23,23 @@ export interface RawReply {
 
 /** Gives up after 20 s without progress. A fixed deadline would never let a photo through a weak link. */
 export async function whileProgressing<Result>(
-  transfer: (signal: AbortSignal, progressed: () => void) => Promise<Result>,
+  transfer: (signal: AbortSignal, progressed: (bytesSent?: number) => void) => Promise<Result>,
   cancel?: AbortSignal,
 ): Promise<Result> {
   const controller = new AbortController();
   const abort = () => controller.abort();
   let timer = setTimeout(abort, cancel?.aborted ? 0 : IDLE_MS);
   let isOver = false;
+  const startedAt = performance.now();
   cancel?.addEventListener('abort', abort);
   try {
-    return await transfer(controller.signal, () => {
+    return await transfer(controller.signal, (bytesSent = 0) => {
+      // The system reports bytes as sent once it has buffered them, long before they have left.
+      const mayBeBuffered = bytesSent - (performance.now() - startedAt) * SLOWEST_BYTES_A_MS;
+      const drainMs =
+        Math.min(Math.max(mayBeBuffered, 0), MOST_BUFFERED_BYTES) / SLOWEST_BYTES_A_MS;
       clearTimeout(timer);
-      if (!isOver) timer = setTimeout(abort, IDLE_MS);
+      if (!isOver) timer = setTimeout(abort, IDLE_MS + drainMs);
     });
   } catch (error) {
     throw error instanceof Refusal || error instanceof Failure ? error : new Failure('unreachable');
@@ -60,8 +68,8 @@ export function send(
       responseType: 'text',
       validateStatus: null,
       maxRedirects: 0,
-      onUploadProgress: progressed,
-      onDownloadProgress: progressed,
+      onUploadProgress: ({ loaded }) => progressed(loaded),
+      onDownloadProgress: () => progressed(),
     });
     return { status, body: data };
   }, cancel);

@@ -117,9 +117,11 @@ export function createDraftEditor(
       inTurn(async () => {
         const { answers, problems } = checkAnswers(form, fields.answers());
         fields.showProblems(problems);
-        if (problems.size === 0 && !isFinished) {
+        const isSecondTap = isFinished && savedEdits === edits;
+        if (problems.size === 0 && !isSecondTap) {
           await storage.submit({ ...draft, values: answers }, place);
           isFinished = true;
+          savedEdits = edits;
         }
         return problems;
       }),

@@ -1,7 +1,6 @@
 import { mediaIdsIn, type Place } from '@waypost/domain/answers';
 import { dayIn } from '@waypost/domain/days';
 import { limits } from '@waypost/domain/limits';
-import { Refusal } from '@waypost/domain/refusals';
 import { bodyOf } from '@waypost/domain/submissions';
 import { byteLength } from '@waypost/domain/text';
 import { accountOf, type Core } from '../core';
@@ -20,8 +19,7 @@ export function createDraftStorage({ db, clock, userId }: Core, photos: Photos) 
   ) {
     const unused = await db.write(async (repositories) => {
       const stored = await repositories.submissions.find(draft.id);
-      if (stored && stored.status !== 'draft')
-        throw new Refusal('id_in_use', 'This draft has been submitted');
+      if (stored && stored.status !== 'draft') throw new Failure('already_submitted');
       await work(repositories);
 
       const named = mediaIdsIn(draft.values);

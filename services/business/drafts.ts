@@ -4,6 +4,7 @@ import { answersFromPrefill } from '@waypost/domain/prefill';
 import { Refusal } from '@waypost/domain/refusals';
 import type { Core } from '../core';
 import type { LocalSubmission } from '../database/repositories/submissions';
+import { Failure } from '../failure';
 import { currentForm } from './apps';
 import { createDraftEditor, type DraftEditor } from './draftEditor';
 import type { Photos } from './photos';
@@ -42,11 +43,15 @@ export function blankDraft(
 }
 
 export function createDrafts(core: Core, photos: Photos) {
-  const open = new Set<DraftEditor>();
+  /** An editor is here once for each screen that has it open. */
+  const open: DraftEditor[] = [];
 
+  // Two screens on one draft share its editor, or each would save over the other.
   function edit(form: FormDef, draft: LocalSubmission): DraftEditor {
-    const editor = createDraftEditor(core, photos, form, draft, () => open.delete(editor));
-    open.add(editor);
+    const editor: DraftEditor =
+      open.find((other) => other.draft.id === draft.id && other.form.version === form.version) ??
+      createDraftEditor(core, photos, form, draft, () => open.splice(open.indexOf(editor), 1));
+    open.push(editor);
     return editor;
   }
 
@@ -62,12 +67,12 @@ export function createDrafts(core: Core, photos: Photos) {
     },
 
     /** A draft keeps the version that it was started on. */
-    resume: (id: string): Promise<DraftEditor> =>
+    resume: (id: string, taskId?: string | null): Promise<DraftEditor> =>
       core.db.read(async ({ submissions, forms }) => {
         const draft = await submissions.get(id);
-        if (draft.status !== 'draft')
-          throw new Refusal('not_found', 'This draft has been submitted');
-        return edit(await forms.get(draft.formId, draft.formVersion), draft);
+        if (draft.status !== 'draft') throw new Failure('already_submitted');
+        const form = await forms.get(draft.formId, draft.formVersion);
+        return edit(form, { ...draft, taskId: taskId ?? draft.taskId });
       }),
 
     /** For when the session ends under a form that is being filled in. */

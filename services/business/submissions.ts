@@ -79,12 +79,12 @@ export function createSubmissions({ db }: Core, photos: Photos) {
     detail: (id: string) => db.read((repositories) => detailOf(repositories, id)),
 
     /** What this phone knows of the asset that a draft is about, beyond that draft itself. */
-    async aboutAsset({ id, appId, formId, replacesId }: LocalSubmission, asset: string) {
+    async aboutAsset({ id, appId, formId, userId, replacesId }: LocalSubmission, asset: string) {
       const isAnother = ({ submission }: SubmissionSummary) =>
         submission.id !== id && submission.id !== replacesId;
       const visits = asset ? await list({ appId, formId, asset, counted: true }, 'newest', 2) : [];
       const drafts = asset
-        ? await list({ appId, formId, asset, status: 'draft' }, 'newest', 2)
+        ? await list({ appId, formId, userId, asset, status: 'draft' }, 'newest', 2)
         : [];
       return { lastVisit: visits.find(isAnother), otherDraft: drafts.find(isAnother) };
     },

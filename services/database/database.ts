@@ -5,6 +5,9 @@ import { repositoriesOn, type Repositories } from './repositories';
 import { migrations } from './schemas/migrations';
 import type { Sql, Topic } from './sql';
 
+const PRAGMAS = `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;
+  PRAGMA busy_timeout = 5000; PRAGMA cache_size = -16000`;
+
 type Work<Result> = (repositories: Repositories) => Promise<Result>;
 
 /** One connection, used by one caller at a time. Never call it from inside its own `read` or `write`. */
@@ -19,9 +22,7 @@ export interface Database {
 export async function openDatabase(sqlite: Sqlite, name: string): Promise<Database> {
   const connection = await sqlite.open(name);
   try {
-    await connection.execAsync(
-      'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000',
-    );
+    await connection.execAsync(PRAGMAS);
     await migrate(connection);
   } catch (error) {
     await connection.closeAsync();

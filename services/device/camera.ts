@@ -9,5 +9,8 @@ export interface CameraPermission {
 
 export const cameraPermission: CameraPermission = {
   check: async () => (await Camera.getCameraPermissionsAsync()).status,
-  ask: async () => ((await Camera.requestCameraPermissionsAsync()).granted ? 'granted' : 'denied'),
+  async ask() {
+    if ((await Camera.getCameraPermissionsAsync()).granted) return 'granted';
+    return (await Camera.requestCameraPermissionsAsync()).granted ? 'granted' : 'denied';
+  },
 };

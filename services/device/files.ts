@@ -4,7 +4,7 @@ export interface Transfer {
   url: string;
   headers: Record<string, string>;
   signal: AbortSignal;
-  onProgress(fraction: number): void;
+  onProgress(bytes: number, totalBytes: number): void;
 }
 
 /** Paths are relative to the documents folder, which moves when iOS updates the app. */
@@ -61,14 +61,14 @@ export const files: Files = {
       sessionType: 'foreground',
       headers,
       signal,
-      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent, totalBytes),
     }),
   async download(path, { url, headers, signal, onProgress }) {
     const partial = await File.downloadFileAsync(url, placeFor(`${path}.part`), {
       idempotent: true,
       headers,
       signal,
-      onProgress: ({ bytesWritten, totalBytes }) => onProgress(bytesWritten / totalBytes),
+      onProgress: ({ bytesWritten, totalBytes }) => onProgress(bytesWritten, totalBytes),
     });
     await partial.move(fileAt(path), { overwrite: true });
   },

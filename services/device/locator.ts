@@ -15,6 +15,12 @@ export interface Locator {
   locate(): Promise<Fix | 'denied' | 'unavailable'>;
 }
 
+// On Android, asking pauses the app even when there is nothing to ask.
+async function isAllowed(): Promise<boolean> {
+  const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  return granted || (canAskAgain && (await Location.requestForegroundPermissionsAsync()).granted);
+}
+
 async function findPosition(): Promise<Location.LocationObject | null> {
   const current = Location.getCurrentPositionAsync({
     accuracy: Location.Accuracy.High,
@@ -28,7 +34,7 @@ async function findPosition(): Promise<Location.LocationObject | null> {
 export const locator: Locator = {
   async locate() {
     try {
-      if (!(await Location.requestForegroundPermissionsAsync()).granted) return 'denied';
+      if (!(await isAllowed())) return 'denied';
       const coords = (await findPosition())?.coords;
       if (!coords || coords.accuracy === null || coords.accuracy < 0) return 'unavailable';
       return {

@@ -1,7 +1,7 @@
 import type { Core } from '../core';
 import { reasonFor, type Reason } from '../failure';
 import { LONGEST_WAIT_MS } from './backOff';
-import { pullPage } from './pull';
+import { pullForAWhile } from './pull';
 import { startPush } from './push';
 
 export interface SyncEngine {
@@ -35,8 +35,7 @@ export function createSyncEngine(core: Core): SyncEngine {
         pushFailure = reasonFor(error);
         hasMore = false;
       }
-      if (await pullPage(core)) hasMore = true;
-      if (hasMore) status.setState({ failure: pushFailure, hasFinished: false });
+      if (await pullForAWhile(core)) hasMore = true;
     }
     return pushFailure;
   }

@@ -29,41 +29,50 @@ function mirrorsIn(repositories: Repositories): Record<string, Mirror<unknown>> 
   } satisfies { [Name in EntityName]: Mirror<Entities[Name]> };
 }
 
-/** Pulls one page and stores it with its cursor, all or nothing. Says whether there is more. */
-export async function pullPage(core: Core): Promise<boolean> {
-  const { db, clock, userId } = core;
-  let page: SyncPage;
+/** Pulls until the end, or until the outbox has something to send. Says whether there is more. */
+export async function pullForAWhile(core: Core): Promise<boolean> {
+  const { db, status } = core;
   try {
-    page = await fetchPage(core);
+    let page = await fetchPage(core, await db.read(({ settings }) => settings.get('cursor')));
+    if (page.more) status.setState({ failure: null, hasFinished: false });
+    while (page.more && !(await isAnythingDue(core))) {
+      // The next page travels while this one is stored.
+      [page] = await Promise.all([fetchPage(core, page.cursor), storePage(core, page)]);
+    }
+    await storePage(core, page);
+    return page.more;
   } catch (error) {
     if (reasonFor(error).code !== 'cursor_expired') throw error;
     await db.write(startOver);
     return true;
   }
+}
 
+async function isAnythingDue({ db, device }: Core): Promise<boolean> {
+  return (await db.read(({ outbox }) => outbox.due(device.system.now(), 1))).length > 0;
+}
+
+async function fetchPage({ api, db, device }: Core, cursor?: string | null): Promise<SyncPage> {
+  const { waiting, stopped } = totalOf(await db.read(({ outbox }) => outbox.counts()));
+  const query = {
+    since: cursor ?? undefined,
+    unsent: waiting + stopped,
+    appVersion: device.system.appVersion || undefined,
+  };
+  return api.call({ method: 'GET', path: '/sync', query }, syncPageSchema);
+}
+
+/** A page is stored with its cursor, all or nothing. */
+function storePage({ db, clock, userId }: Core, page: SyncPage): Promise<void> {
   const clockOffsetMs = clock.learn(page.serverTime);
-  await db.write(async (repositories) => {
+  return db.write(async (repositories) => {
     const { settings } = repositories;
     await applyChanges(repositories, page.changes);
     await settings.set('cursor', page.cursor);
     await settings.set('clockOffsetMs', clockOffsetMs);
-    if (page.more) return;
-    await settleUnconfirmed(repositories, userId);
-    await settings.set('pulledAt', page.serverTime);
+    if (!page.more) await settleUnconfirmed(repositories, userId);
+    await settings.set('pulledAt', page.more ? null : page.serverTime);
   });
-  return page.more;
-}
-
-async function fetchPage({ api, db, device }: Core): Promise<SyncPage> {
-  const query = await db.read(async ({ settings, outbox }) => {
-    const { waiting, stopped } = totalOf(await outbox.counts());
-    return {
-      since: (await settings.get('cursor')) ?? undefined,
-      unsent: waiting + stopped,
-      appVersion: device.system.appVersion || undefined,
-    };
-  });
-  return api.call({ method: 'GET', path: '/sync', query }, syncPageSchema);
 }
 
 async function applyChanges(repositories: Repositories, changes: Change[]): Promise<void> {

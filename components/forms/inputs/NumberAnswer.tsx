@@ -13,12 +13,14 @@ import type { AnswerInputProps } from './types';
 export function NumberAnswer({ field, answer, onChange, onLeave }: AnswerInputProps) {
   const { t } = useTranslation();
   const decimalMark = useSpelling().number(1.1).charAt(1);
-  const [typed, setTyped] = useState(
-    typeof answer === 'number' ? String(answer).replace('.', decimalMark) : String(answer ?? ''),
-  );
+  const [lastTyped, setLastTyped] = useState('');
+  const stored =
+    typeof answer === 'number' ? String(answer).replace('.', decimalMark) : String(answer ?? '');
+  // "1." and "1.50" stay as they are for as long as they mean the stored number.
+  const typed = parseTypedNumber(lastTyped, decimalMark) === answer ? lastTyped : stored;
 
   function type(text: string) {
-    setTyped(text);
+    setLastTyped(text);
     // Text that is not a number yet is kept as typed, and validation names it.
     onChange(parseTypedNumber(text, decimalMark) ?? text);
   }

@@ -53,7 +53,8 @@ create table password_links (
   expires_at timestamptz not null
 );
 
-create table tries (
+-- Unlogged: after a crash of PostgreSQL, counting tries may start again from nothing.
+create unlogged table tries (
   key text primary key,
   count integer not null,
   expires_at timestamptz not null
