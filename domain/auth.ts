@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { orgSchema, userSchema } from './people';
 
-export const APP_SCHEME = 'waypost';
-export const REDIRECT_PATH = 'signed-in';
-export const APP_REDIRECT_URI = `${APP_SCHEME}://${REDIRECT_PATH}`;
+export const APP_REDIRECT_URI = 'waypost://signed-in';
 
 export const signInStartSchema = z.object({ org: z.string(), signInPath: z.string() });
 

@@ -7,7 +7,7 @@ import { fieldKeySchema, listOf, noteSchema, slugSchema, titleSchema } from './p
 
 const DEFAULT_MAX_PHOTOS = 10;
 
-export const fieldSchema = z.strictObject({
+const fieldSchema = z.strictObject({
   key: fieldKeySchema,
   label: noteSchema.min(1),
   type: z.enum([

@@ -24,7 +24,7 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const crewMemberSchema = z.object({
+const crewMemberSchema = z.object({
   userId: z.string(),
   displayName: z.string(),
   lastContactAt: z.string().nullable(),

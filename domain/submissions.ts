@@ -27,7 +27,6 @@ export const uploadedSchema = z.object({ id: z.string(), remoteKey: z.string() }
 export const batchReplySchema = z.object({
   results: z.array(z.union([receiptSchema, refusalSchema.extend({ id: z.string().nullable() })])),
 });
-export type BatchResult = z.infer<typeof batchReplySchema>['results'][number];
 
 /** About delivery only. A reviewer's decision belongs to the workflow run. */
 export type SubmissionStatus = 'draft' | 'queued' | 'syncing' | 'synced' | 'rejected';

@@ -1,7 +1,7 @@
 // The zero of Arabic, Persian, Devanagari, Bengali, Thai and Burmese digits.
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
 
-const PLAIN = /^[+-]?(\d+[.,٫]?\d*|[.,٫]\d+)$/;
+const PLAIN = /^[+-]?(\d+([.,٫]\d*)?|[.,٫]\d+)(e[+-]\d\d?)?$/i;
 const GROUPED = /^[+-]?[1-9]\d{0,2}([ ,.'٬])\d{3}(\1\d{3})*((?!\1)[.,٫]\d*)?$/;
 const THOUSANDS_OR_DECIMALS = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 

@@ -15,6 +15,7 @@ test.each([
   ['1,234.5', 1234.5],
   ['1.234,5', 1234.5],
   ['1 234', 1234],
+  ['3.5E+01', 35],
 ])('an English phone reads %j as %d', (typed, number) => {
   expect(parseTypedNumber(typed, '.')).toBe(number);
 });

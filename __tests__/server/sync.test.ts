@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import { createOrg } from '../support/org';
 import { daysAgo, inspection } from '../support/samples';
 import { setUpServer } from '../support/server';
@@ -44,8 +45,9 @@ test('a reader misses nothing while writers commit out of order', async () => {
     server.db,
   );
   let { cursor } = await org.manager.pull();
+  const eightAtOnce = pLimit(8);
   let written;
-  void Promise.all(Array.from({ length: 96 }, () => org.worker.submit())).then(
+  void Promise.all(Array.from({ length: 200 }, () => eightAtOnce(org.worker.submit))).then(
     (ids) => (written = ids),
   );
 

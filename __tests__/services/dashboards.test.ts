@@ -110,6 +110,15 @@ test('a queued correction counts in place of the first', async () => {
   expect(await countOn(phone)).toBe(1);
 });
 
+test('offline, a dashboard never opened before counts the synced work on the phone', async () => {
+  await org.worker.submit();
+  const phone = await phoneOf(org.manager);
+  phone.goOffline();
+  await phone.inspect();
+  await phone.settle();
+  expect(await countOn(phone)).toBe(2);
+});
+
 test('offline, the last figures still show', async () => {
   await org.worker.submit();
   const phone = await phoneOf(org.manager);

@@ -8,10 +8,11 @@ import { useChartPoints } from '@/hooks/useChartPoints';
 import { useSpelling } from '@/hooks/useSpelling';
 import type { WidgetFigures } from '@/services/business/dashboards';
 import { colors, fonts, textStyles } from '@/theme';
+import { NamedBar, shortened } from './NamedBar';
 import { widgetTitle } from './widgetTitle';
 
 const CHART_HEIGHT = 200;
-const BAR_HEIGHT = 40;
+const BAR_HEIGHT = 44;
 const MOST_DOTS = 31;
 const MOST_LETTERS = 16;
 
@@ -25,10 +26,6 @@ const theme = {
   series: [colors.accent],
   typography: { fontFamily: fonts.regular, axisLabelSize: textStyles.tag.fontSize },
 };
-
-function shortened(label: string): string {
-  return label.length > MOST_LETTERS ? `${label.slice(0, MOST_LETTERS - 1)}…` : label;
-}
 
 export function ChartCard({ figures }: { figures: WidgetFigures }) {
   const { t } = useTranslation();
@@ -62,24 +59,31 @@ export function ChartCard({ figures }: { figures: WidgetFigures }) {
           showHorizontalGridLines
           showDots={readings.length <= MOST_DOTS}
           labelStrategy="skip"
-          formatXLabel={(label) => shortened(String(label))}
+          formatXLabel={(label) => shortened(String(label), MOST_LETTERS)}
         />
       );
     }
     if (isTimeline) return <BarChart {...shared} data={points} height={CHART_HEIGHT} />;
-    // Sideways, so that long names have room, and with each figure beside its name.
-    const named = points.map(({ label, value }) => ({
-      value,
-      label: `${shortened(label)} · ${spelling.figure(value ?? 0)}`,
-    }));
     return (
       <BarChart
         {...shared}
-        data={named}
+        data={points.map(({ value }, index) => ({ value, label: String(index) }))}
         height={BAR_HEIGHT * (points.length + 1)}
         orientation="horizontal"
-        labelStrategy="show"
-        yTickCount={3}
+        barWidthRatio={0.34}
+        showXAxisLabels={false}
+        showYAxisLabels={false}
+        showHorizontalGridLines={false}
+        formatXLabel={() => ''}
+        formatYLabel={() => ''}
+        renderBar={({ bar }) => (
+          <NamedBar
+            box={bar}
+            name={points[bar.dataIndex]?.label ?? ''}
+            figure={spelling.figure(bar.value)}
+            chartWidth={width}
+          />
+        )}
       />
     );
   }

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     padding: space.xl,
     backgroundColor: colors.figures,
   },
-  tile: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
+  tile: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
 });

@@ -70,7 +70,6 @@ export async function startFaultyProxy(target: string) {
     stop: () => stop().finally(() => agent.destroy()),
   });
 }
-export type FaultyProxy = Awaited<ReturnType<typeof startFaultyProxy>>;
 
 function passHalf(from: Readable, to: Writable, hangUp: () => void): void {
   from.once('data', (chunk: Buffer) => to.write(chunk.subarray(0, chunk.length / 2)));

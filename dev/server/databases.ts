@@ -47,7 +47,7 @@ export async function dropDatabase(url: string): Promise<void> {
 }
 
 /** As when PostgreSQL restarts. */
-export async function cutConnections(url: string): Promise<void> {
+async function cutConnections(url: string): Promise<void> {
   await asOwner(
     'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
     [nameIn(url)],

@@ -43,4 +43,3 @@ export async function startServerProcess(settings: Environment, entry = 'server/
     },
   };
 }
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

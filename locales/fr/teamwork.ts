@@ -10,7 +10,7 @@ export const teamwork = {
       emptyHint: 'Vous serez prévenu dès qu’une tâche vous sera attribuée.',
     },
     byMe: {
-      title: 'Attribuées par moi',
+      title: 'Attribuées',
       empty: 'Vous n’avez rien attribué',
       emptyHint: 'Touchez Nouvelle tâche pour confier un travail.',
     },

@@ -19,7 +19,7 @@ export const importResultSchema = z.object({
 type ImportResult = z.infer<typeof importResultSchema>;
 
 /** Refuses the whole file, naming each bad row. */
-export function readPeople(file: Buffer): NewUser[] {
+function readPeople(file: Buffer): NewUser[] {
   const sheet = readSheet(file, COLUMNS);
   const missing = COLUMNS.find(({ key }) => !sheet.keys.includes(key));
   if (missing) throw new Refusal('invalid_request', `The file has no "${missing.key}" column.`);

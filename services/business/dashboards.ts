@@ -8,7 +8,8 @@ import {
 } from '@waypost/domain/dashboards';
 import { lastDays, type DayRange } from '@waypost/domain/days';
 import type { FormDef } from '@waypost/domain/forms';
-import { todayInOrg, type Core } from '../core';
+import { accountOf, todayInOrg, type Core } from '../core';
+import type { Repositories } from '../database/repositories';
 import { currentForm } from './apps';
 
 /** How many days back a dashboard looks. */
@@ -22,7 +23,7 @@ export interface WidgetFigures {
 
 export interface Figures {
   widgets: WidgetFigures[];
-  /** When the server last gave everyone else's share. Null when the figures are only this user's own. */
+  /** How recent everyone else's share is. Null when the figures are only this user's own. */
   updatedAt: string | null;
 }
 
@@ -35,6 +36,17 @@ export function createDashboards(core: Core) {
 
   async function daysOf(period: Period): Promise<Partial<DayRange>> {
     return period === 'all' ? {} : lastDays(period, await todayInOrg(core));
+  }
+
+  /** Offline and with no sums from the server, the crew's synced work can take their place. */
+  async function wholePeriodHeldAsOf(
+    repositories: Repositories,
+    period: Period,
+  ): Promise<string | null> {
+    const { org } = await accountOf(repositories, userId);
+    if (!core.status.getState().failure || period === 'all' || period > org.historyDays)
+      return null;
+    return (await repositories.settings.get('pulledAt')) ?? null;
   }
 
   return {
@@ -63,17 +75,22 @@ export function createDashboards(core: Core) {
         const cached = await repositories.settings.get(`dashboard ${dashboard.id} ${period}`);
         // Another version of the app may have had other widgets in these places.
         const others = cached?.appVersion === app.version ? cached : undefined;
-        const mine = { appId: app.id, userId, days: { from: others?.from ?? from, to } };
+        const heldAsOf = others ? null : await wholePeriodHeldAsOf(repositories, period);
+        const onPhone = {
+          appId: app.id,
+          userId: heldAsOf ? undefined : userId,
+          days: { from: others?.from ?? from, to },
+        };
 
         const widgets: WidgetFigures[] = [];
         for (const [index, widget] of dashboard.widgets.entries()) {
           const groups = mergeGroups([
             ...(others?.widgets[index]?.groups ?? []),
-            ...(await repositories.submissions.totals(mine, widget)),
+            ...(await repositories.submissions.totals(onPhone, widget)),
           ]);
           widgets.push({ widget, groups, form: await currentForm(repositories, widget.formId) });
         }
-        return { widgets, updatedAt: others?.updatedAt ?? null };
+        return { widgets, updatedAt: others?.updatedAt ?? heldAsOf };
       });
     },
   };

@@ -50,10 +50,7 @@ export async function summarize(
   });
 }
 
-export async function detailOf(
-  repositories: Repositories,
-  id: string,
-): Promise<SubmissionDetail | null> {
+async function detailOf(repositories: Repositories, id: string): Promise<SubmissionDetail | null> {
   const [summary] = await summarize(repositories, await repositories.submissions.findAll([id]));
   if (!summary) return null;
   const form = await repositories.forms.get(

@@ -29,7 +29,7 @@ export function PickerButton({ label, icon, text, shortcut, onPress, onClear }: 
     onPress();
   }
   return (
-    <Row isTight>
+    <Row wraps>
       <Tappable
         aria-label={t('common.labelled', { label, value })}
         onPress={open}
@@ -58,6 +58,7 @@ export function PickerButton({ label, icon, text, shortcut, onPress, onClear }: 
 const styles = StyleSheet.create({
   button: {
     flex: 1,
+    minWidth: '48%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,
