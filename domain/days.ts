@@ -34,10 +34,11 @@ export function lastDays(count: number, today: Day): DayRange {
   return { from: addDays(today, 1 - count), to: today };
 }
 
+/** An abbreviation will not do: IST is India, Ireland and Israel. */
 export function isTimeZone(name: string): boolean {
   try {
     formatterFor(name);
-    return true;
+    return /\/|^UTC$/i.test(name);
   } catch {
     return false;
   }

@@ -63,6 +63,7 @@ test('a definition saved with a byte-order mark publishes', async () => {
 test.each([
   ['user list nope', 'There is no organization "nope"'],
   ['org add x --name X --time-zone Mars', 'timeZone: Use a time zone such as Europe/Paris'],
+  ['org add x --name X --time-zone IST', 'timeZone: Use a time zone such as Europe/Paris'],
   ['org add x --name X --logo package.json', 'The file cannot be read as an image'],
   ['org add x --name X --logo missing.png', 'The file missing.png cannot be read'],
 ])('"%s" says what is wrong', async (command, message) => {

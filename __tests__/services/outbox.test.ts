@@ -143,6 +143,13 @@ describe('waiting', () => {
     await eventually(async () => expect(await phone.statusOf(id)).toBe('synced'), 30_000);
   });
 
+  test('is skipped when a pull finds that the signal has returned unannounced', async () => {
+    const id = await failUntilLongestWait();
+    await phone.whileOffline(phone.sync);
+    await phone.settle();
+    expect(await phone.statusOf(id)).toBe('synced');
+  });
+
   test('does not last a year when the clock is set back by one', async () => {
     const id = await failUntilLongestWait();
     phone.hardware.clockSkewMs = -365 * 86_400_000;

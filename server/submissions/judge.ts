@@ -1,4 +1,5 @@
 import { mediaIdsIn, type Answers } from '@waypost/domain/answers';
+import { dayIn, type Day } from '@waypost/domain/days';
 import { formVersionId, holdsPictures, type FormDef } from '@waypost/domain/forms';
 import { limits } from '@waypost/domain/limits';
 import { parseOrRefuse, Refusal, refusalNaming } from '@waypost/domain/refusals';
@@ -22,6 +23,7 @@ export interface Arrival extends SubmissionBody {
 export interface Accepted extends Arrival {
   values: Answers;
   mediaIds: string[];
+  day: Day;
 }
 
 export function readArrival(input: unknown): Arrival {
@@ -31,7 +33,7 @@ export function readArrival(input: unknown): Arrival {
 }
 
 /** Everything that can be judged without the database. Throws the refusal. */
-export function judge(arrival: Arrival, catalog: Catalog): Accepted {
+export function judge(arrival: Arrival, catalog: Catalog, timeZone: string): Accepted {
   if (arrival.bytes > limits.submissionBytes) {
     throw new Refusal(
       'too_large',
@@ -51,7 +53,7 @@ export function judge(arrival: Arrival, catalog: Catalog): Accepted {
   }
   if (mistakes.length > 0) throw refusalNaming('invalid_answers', mistakes);
   const mediaIds = form.fields.some(holdsPictures) ? mediaIdsIn(answers) : [];
-  return { mediaIds, ...arrival, values: answers };
+  return { mediaIds, day: dayIn(timeZone, arrival.submittedAt), ...arrival, values: answers };
 }
 
 export function formOf({ appId, formId, formVersion }: Arrival, catalog: Catalog): FormDef {

@@ -17,7 +17,7 @@ export async function receiveSubmissions(
 ): Promise<(Receipt | Refusal)[]> {
   const catalog = await catalogs.of(caller);
   const arrivals = eachAlone(bodies, readArrival);
-  const judged = eachAlone(arrivals, (arrival) => judge(arrival, catalog));
+  const judged = eachAlone(arrivals, (arrival) => judge(arrival, catalog, caller.timeZone));
   const verdicts = eachAlone(judged, await loadLinkCheck(db, caller, withoutRefusals(judged)));
 
   const stored = byId(await storeSubmissions(db, caller, catalog, withoutRefusals(verdicts)));

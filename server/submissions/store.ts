@@ -19,10 +19,10 @@ export interface Stored extends Receipt {
 const insertRows = prepare<Stored>(`
   insert into submissions (org_id, user_id, id, app_id, form_id, form_version, answers, location,
     task_id, replaces_id, fingerprint, bytes, created_at, submitted_at, day)
-  select $1, $2, given.*, ("submittedAt" at time zone $3)::date
-  from jsonb_to_recordset($4) as given (id uuid, "appId" text, "formId" text, "formVersion" integer,
+  select $1, $2, given.*
+  from jsonb_to_recordset($3) as given (id uuid, "appId" text, "formId" text, "formVersion" integer,
     "values" jsonb, location jsonb, "taskId" uuid, "replacesId" uuid, fingerprint text,
-    bytes integer, "createdAt" timestamptz, "submittedAt" timestamptz)
+    bytes integer, "createdAt" timestamptz, "submittedAt" timestamptz, day date)
   order by id
   on conflict do nothing
   returning id, user_id, fingerprint, synced_at`);
@@ -59,7 +59,7 @@ export async function storeSubmissions(
 }
 
 function insert(db: Database, caller: Caller, submissions: Accepted[]): Promise<Stored[]> {
-  return insertRows(db, [caller.orgId, caller.id, caller.timeZone, JSON.stringify(submissions)]);
+  return insertRows(db, [caller.orgId, caller.id, JSON.stringify(submissions)]);
 }
 
 function hasEffects(caller: Caller, catalog: Catalog, submission: Accepted): boolean {

@@ -27,7 +27,10 @@ export function createApi(device: Device, credentials: Credentials, events: Sess
     );
   }
 
+  let uploadsInFlight = 0;
+
   function uploadPhoto(id: string, file: string, onProgress: (fraction: number) => void) {
+    uploadsInFlight += 1;
     return authorized(async (headers) => {
       const reply = await whileProgressing(
         (signal, progressed) =>
@@ -36,14 +39,15 @@ export function createApi(device: Device, credentials: Credentials, events: Sess
             headers: { ...headers, 'Content-Type': 'image/jpeg' },
             signal,
             onProgress(bytes, totalBytes) {
-              progressed(bytes);
+              // They share one link, so each needs the time of all of them.
+              progressed(bytes * uploadsInFlight);
               onProgress(bytes / totalBytes);
             },
           }),
         closing.signal,
       );
       return readReply(reply, uploadedSchema);
-    });
+    }).finally(() => (uploadsInFlight -= 1));
   }
 
   async function download(path: string, file: string): Promise<void> {

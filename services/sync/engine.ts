@@ -1,5 +1,5 @@
 import type { Core } from '../core';
-import { reasonFor, type Reason } from '../failure';
+import { meansOffline, reasonFor, type Reason } from '../failure';
 import { LONGEST_WAIT_MS } from './backOff';
 import { pullForAWhile } from './pull';
 import { startPush } from './push';
@@ -45,7 +45,11 @@ export function createSyncEngine(core: Core): SyncEngine {
     while (requested && !isClosed) {
       const { skipWaits } = requested;
       requested = undefined;
-      status.setState({ failure: await syncOnce(skipWaits).catch(reasonFor), hasFinished: true });
+      const failure = await syncOnce(skipWaits).catch(reasonFor);
+      // A weak signal can come back without the system ever reporting a change.
+      const hasReconnected = !failure && meansOffline(status.getState().failure);
+      if (hasReconnected && !skipWaits) requested = { skipWaits: true };
+      status.setState({ failure, hasFinished: true });
     }
     running = undefined;
     status.setState({ isRunning: false });
