@@ -39,7 +39,10 @@ module.exports = defineConfig([
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },
-    rules: { 'import/no-restricted-paths': ['error', { zones: oneWayImports }] },
+    rules: {
+      curly: ['error', 'multi-line'],
+      'import/no-restricted-paths': ['error', { zones: oneWayImports }],
+    },
   },
   {
     files: ['**/*.ts', '**/*.tsx'],

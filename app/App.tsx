@@ -55,10 +55,12 @@ function CurrentPhase() {
   }, [isReady]);
 
   if (!isReady) return null;
-  if (state.phase === 'broken')
+  if (state.phase === 'broken') {
     return <CrashScreen error={state.error} onRetry={session.restore} />;
-  if (state.phase === 'signedOut')
+  }
+  if (state.phase === 'signedOut') {
     return <SignInScreen lastOrg={state.lastOrg} wasEnded={state.wasEnded} />;
+  }
   return (
     <ServicesContext value={state.services}>
       <MainNavigator />

@@ -31,8 +31,9 @@ export function exportBundles() {
   return Object.entries((readJson('metadata.json') as Metadata).fileMetadata).map(
     ([platform, { bundle, assets }]) => {
       const sources: string[] = readJson(`${bundle}.map`).sources;
-      if (!sources.includes('/app/App.tsx'))
+      if (!sources.includes('/app/App.tsx')) {
         throw new Error('The source map does not name files as expected');
+      }
       return {
         platform,
         bytecodeMb: megabytesOf(bundle),

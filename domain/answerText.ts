@@ -46,8 +46,9 @@ export function spellingFor({ locale, timeZone, yes, no }: SpellingOptions): Spe
     answer(answer, type) {
       if (typeof answer === 'boolean') return answer ? yes : no;
       if (typeof answer === 'number') return spelling.number(answer);
-      if (typeof answer === 'string')
+      if (typeof answer === 'string') {
         return type === 'date' && isDay(answer) ? spelling.day(answer) : answer;
+      }
       return isPlace(answer) ? placeText(answer) : optionsIn(answer).join(', ');
     },
   };

@@ -24,7 +24,10 @@ export const instantSchema = z.iso
 
 const MOST_BAD_ITEMS = 20;
 
-/** A list that is read only as far as its twentieth bad item, so that a file of junk cannot fill memory with errors. */
+/**
+ * A list that is read only as far as its twentieth bad item, so that a file of junk cannot fill
+ * memory with errors.
+ */
 export function listOf<List extends z.ZodArray>(list: List) {
   return z.preprocess((items) => {
     if (!Array.isArray(items)) return items;

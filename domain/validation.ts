@@ -62,8 +62,9 @@ export function problemWith(field: FieldDef, answer: unknown): Problem | undefin
 
 function problemWithText({ regex }: FieldDef, answer: unknown): Problem | undefined {
   if (typeof answer !== 'string') return WRONG_TYPE;
-  if (answer.length > limits.textCharacters)
+  if (answer.length > limits.textCharacters) {
     return { code: 'too_long', limit: limits.textCharacters };
+  }
   if (regex && !matchesWhole(regex, answer)) return { code: 'no_match' };
   return undefined;
 }

@@ -24,8 +24,9 @@ export function useChartPoints({ widget, form, groups }: WidgetFigures) {
     function labelOf(key: string | null): string {
       if (key === null) return t('dashboards.other');
       if (key === '') return t('dashboards.blank');
-      if (field?.type === 'checkbox' && !field.options)
+      if (field?.type === 'checkbox' && !field.options) {
         return t(key === 'true' ? 'report.yes' : 'report.no');
+      }
       return isTimeline ? days.format(new Date(key)) : key;
     }
 

@@ -11,7 +11,9 @@ interface LiveQuery<Data> {
   load(services: Services): Promise<Data>;
 }
 
-/** Reads the phone's database. Undefined until the first load; a failure goes to the crash screen. */
+/**
+ * Reads the phone's database. Undefined until the first load; a failure goes to the crash screen.
+ */
 export function useLiveQuery<Data>({ on, key, load }: LiveQuery<Data>): Data | undefined {
   const services = useServices();
   const [result, setResult] = useState<{ data?: Data; error?: unknown }>({});

@@ -61,7 +61,8 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
   });
 
   app.setValidatorCompiler(validatorCompiler);
-  // Reply schemas type the handlers and fill the OpenAPI document. Checking replies would only cost.
+  // Reply schemas type the handlers and fill the OpenAPI document. Checking replies would only
+  // cost.
   app.setSerializerCompiler(() => JSON.stringify);
   app.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body),

@@ -43,8 +43,9 @@ export function readSettings(environment: Record<string, string | undefined>): S
     mistakes.push({ place: 'MEDIA_DIR', message: 'set either this folder or S3_URL' });
   }
   for (const [name, other] of NEEDED_WITH) {
-    if (given[other] && !given[name])
+    if (given[other] && !given[name]) {
       mistakes.push({ place: name, message: `is needed with ${other}` });
+    }
   }
   if (parsed.data && mistakes.length === 0) return parsed.data;
   throw refusalNaming('invalid_request', mistakes);

@@ -30,8 +30,9 @@ export interface Reason {
 }
 
 export function reasonFor(error: unknown): Reason {
-  if (error instanceof Failure || error instanceof Refusal)
+  if (error instanceof Failure || error instanceof Refusal) {
     return { code: error.code, message: error.message };
+  }
   const message = String(error);
   return {
     code: /disk is full|no space|enough space|ENOSPC/i.test(message)

@@ -13,7 +13,9 @@ declare module 'i18next' {
   }
 }
 
-/** Keeps the phone's region where it has one for the language, so that dates and numbers suit it. */
+/**
+ * Keeps the phone's region where it has one for the language, so that dates and numbers suit it.
+ */
 export function localeFor(chosen: Language | null, phoneLocales: string[]): string {
   const wanted: string[] = chosen ? [chosen] : languageSchema.options;
   return (

@@ -119,8 +119,9 @@ export function createSession(device: Device) {
   async function syncInBackground() {
     await restore();
     await current?.services.sync.runNow();
-    if (current && !device.lifecycle.isInForeground())
+    if (current && !device.lifecycle.isInForeground()) {
       await announceInBackground(current.services, i18n.t);
+    }
   }
 
   return {

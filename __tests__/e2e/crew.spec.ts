@@ -110,8 +110,9 @@ test('the Crew screen puts the longest silence first', async ({ newPhone, org, s
   await phone.tap(/^Crew/);
 
   await expect(phone.text(/^(Ivan|Ana|Joe|Marta)$/)).toHaveText(['Ivan', 'Ana', 'Joe', 'Marta']);
-  for (const fact of ['Never synced', '3 days ago', '4 unsent then', /App 0\.9\.0/])
+  for (const fact of ['Never synced', '3 days ago', '4 unsent then', /App 0\.9\.0/]) {
     await expect(phone.text(fact)).toBeVisible();
+  }
 });
 
 test('a worker sees when the server received a submission', async ({ newPhone, org }) => {

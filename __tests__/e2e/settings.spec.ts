@@ -70,8 +70,9 @@ test('choosing French changes words, dates and numbers', async ({ newPhone, org 
   await phone.openApp();
   await phone.tap(/^PUMP-12/);
 
-  for (const text of ['Réponses', '14 mars 2027', '3,5'])
+  for (const text of ['Réponses', '14 mars 2027', '3,5']) {
     await expect(phone.text(text)).toBeVisible();
+  }
 });
 
 test('signing out warns of queued work and drafts, and Cancel keeps them', async ({

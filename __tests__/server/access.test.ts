@@ -18,7 +18,8 @@ const reportRequest = () => ({
 
 /**
  * Each route, what it answers to [nobody, a worker, another org's admin], and how to call it.
- * Whatever a call names belongs to the worker's colleague. A 200 for the other org's admin is about their own org.
+ * Whatever a call names belongs to the worker's colleague. A 200 for the other org's admin is about
+ * their own org.
  */
 const ROUTES = [
   ['GET /health', [200, 200, 200]],

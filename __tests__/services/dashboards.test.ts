@@ -65,10 +65,11 @@ test("the phone's and the server's sums agree with a plain loop", async () => {
     fc.asyncProperty(someRecords, async (records) => {
       const { manager, worker, publish } = await createOrg(server);
       await publish(({ dashboards }) => (dashboards[0].widgets = WIDGETS));
-      for (const record of records)
+      for (const record of records) {
         await (record.isMine ? manager : worker).submit(record.values, {
           submittedAt: daysAgo(record.age),
         });
+      }
 
       expect(await groupsOn(await phoneOf(manager))).toEqual(
         WIDGETS.map((widget) => plainLoop(records, widget)),

@@ -42,8 +42,9 @@ test('saving markup again replaces the copy, and leaves the original as it was',
   const editor = await phone.fillInspection({}, { photos: [original] });
   const [{ id }] = editor.fields.answers().photos;
 
-  for (const copy of [firstCopy, secondCopy])
+  for (const copy of [firstCopy, secondCopy]) {
     await editor.setMarkup(photoFieldOf(editor), id, { uri: uriHolding(copy), marks: [] });
+  }
 
   expect([...files.values()]).toEqual([original, secondCopy]);
 });

@@ -137,8 +137,9 @@ describe('a reminder', () => {
   });
 
   test('gives way to the nearest 60', async () => {
-    for (let made = 0; made < 60; made += 1)
+    for (let made = 0; made < 60; made += 1) {
       await org.manager.assign(org.worker, { remindAt: minutesFromNow(30) });
+    }
     await phone.sync();
     await eventually(() =>
       expect([timesOn(phone).length, timesOn(phone).includes(remindAt)]).toEqual([60, false]),

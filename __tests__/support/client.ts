@@ -40,8 +40,9 @@ export function clientFor(url, token) {
       onEvent: ({ event, data }) => events.push({ event, ...JSON.parse(data) }),
     });
     async function read() {
-      for await (const text of response.body.pipeThrough(new TextDecoderStream()))
+      for await (const text of response.body.pipeThrough(new TextDecoderStream())) {
         parser.feed(text);
+      }
     }
     return { events, ended: read().catch(() => {}), leave: () => leaving.abort() };
   }

@@ -35,8 +35,9 @@ export async function createOrg(server) {
     addPerson,
     publish,
     async publishNewVersions(count) {
-      for (let done = 0; done < count; done += 1)
+      for (let done = 0; done < count; done += 1) {
         await publish(({ forms }) => (forms[0].fields[0].hint += '.'));
+      }
     },
     waitingRun: () =>
       eventually(() =>

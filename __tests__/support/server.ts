@@ -3,7 +3,10 @@ import { startScratchServer } from '@/dev/server/scratchServer';
 import { startScriptedModel } from '@/dev/server/scriptedModel';
 import { createOrg } from './org';
 
-/** A real server and database for this file, and a new org for each test. Both fill in before it runs. */
+/**
+ * A real server and database for this file, and a new org for each test. Both fill in before it
+ * runs.
+ */
 export function setUpServer({ withMail = false, withModel = false, settings = {} } = {}) {
   const server = {};
   const org = {};

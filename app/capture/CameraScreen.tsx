@@ -47,7 +47,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
           style={styles.shutter}
         />
         <Grow>
-          <Button label={t('common.done')} onPress={navigation.goBack} />
+          <Button label={t('common.done')} disabled={shoot.isBusy} onPress={navigation.goBack} />
         </Grow>
       </Row>
     </>

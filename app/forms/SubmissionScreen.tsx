@@ -17,8 +17,9 @@ import type { SubmissionDetail } from '@/services/business/submissions';
 export function SubmissionScreen({ route }: ScreenProps<'Submission'>) {
   const { t } = useTranslation();
   const detail = useSubmission(route.params.id);
-  if (!detail)
+  if (!detail) {
     return <AbsentRecord title={t('queue.kinds.submission')} isLoading={detail === undefined} />;
+  }
   return <Submission detail={detail} />;
 }
 

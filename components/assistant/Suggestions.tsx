@@ -11,7 +11,9 @@ interface SuggestionsProps {
   onAsk(text: string): void;
 }
 
-/** What an empty thread shows: the admin's own questions, or ones that fit what the agent can see. */
+/**
+ * What an empty thread shows: the admin's own questions, or ones that fit what the agent can see.
+ */
 export function Suggestions({ agent, onAsk }: SuggestionsProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();

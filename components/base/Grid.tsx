@@ -7,7 +7,10 @@ interface GridProps {
   children: ReactNode;
 }
 
-/** Cells of equal width. The gap is padding, so that percentages add up and a short row stays in line. */
+/**
+ * Cells of equal width. The gap is padding, so that percentages add up and a short row stays in
+ * line.
+ */
 export function Grid({ columns, gap, children }: GridProps) {
   const cell = { width: `${Math.floor(10_000 / columns) / 100}%`, padding: gap / 2 } as const;
   return (

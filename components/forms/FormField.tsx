@@ -42,8 +42,9 @@ export const FormField = memo(function FormField({
   const { answer, problem, isVisible } = useStore(editor.fields.of(field));
   // Once touched, a field stays, even while its answer is being retyped from nothing.
   const [wasTouched, setWasTouched] = useState(false);
-  if (!isVisible || (isHiddenByUser && answer === undefined && !problem && !wasTouched))
+  if (!isVisible || (isHiddenByUser && answer === undefined && !problem && !wasTouched)) {
     return null;
+  }
 
   function change(changed: Answer | undefined) {
     setWasTouched(true);

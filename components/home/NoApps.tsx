@@ -13,8 +13,9 @@ export function NoApps() {
     load: ({ db }) => db.read(({ settings }) => settings.get('pulledAt')),
   });
 
-  if (pulledAt)
+  if (pulledAt) {
     return <NothingHere icon="apps-outline" title={t('apps.empty')} hint={t('apps.emptyHint')} />;
+  }
   if (!failure) return <Waiting text={t('apps.fetching')} />;
   return (
     <NothingHere

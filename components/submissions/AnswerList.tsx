@@ -17,8 +17,9 @@ export function AnswerList({ detail: { form, submission } }: { detail: Submissio
 
   function contentOf({ type, label }: FieldDef, answer: Answer) {
     const pictures = picturesIn(answer);
-    if (type === 'signature')
+    if (type === 'signature') {
       return pictures.map(({ id }) => <SignaturePicture key={id} id={id} label={label} />);
+    }
     if (type !== 'photo') return spelling.answer(answer, type);
     return (
       <Row wraps>

@@ -14,12 +14,13 @@ interface LastUpdatedProps {
 export function LastUpdated({ at, failure }: LastUpdatedProps) {
   const { t } = useTranslation();
   const text = t('common.lastUpdated', { time: useSpelling().instant(at) });
-  if (!failure)
+  if (!failure) {
     return (
       <AppText kind="note" style={styles.centred}>
         {text}
       </AppText>
     );
+  }
   return (
     <Banner
       tone="caution"

@@ -16,7 +16,9 @@ interface PrefillFieldsProps {
   onChange(field: FieldDef, answer: Answer | undefined): void;
 }
 
-/** Answers that a task gives ahead. Usually that is only the asset, so the rest start folded away. */
+/**
+ * Answers that a task gives ahead. Usually that is only the asset, so the rest start folded away.
+ */
 export function PrefillFields({ form, prefill, problemOf, onChange }: PrefillFieldsProps) {
   const { t } = useTranslation();
   const fields = form.fields.filter(canBePrefilled);

@@ -39,7 +39,9 @@ export async function startPreviewServer(environment?: Environment) {
   return server;
 }
 
-/** Serves the built app from disk, so that it can start with no network, as an installed one does. */
+/**
+ * Serves the built app from disk, so that it can start with no network, as an installed one does.
+ */
 export async function installPreview(context: BrowserContext): Promise<void> {
   await context.route(
     ({ protocol, pathname }) => protocol === 'http:' && /^\/($|_expo\/|assets\/)/.test(pathname),

@@ -34,15 +34,17 @@ function readBriefing(prompt: string): Briefing {
 export function demoScript({ messages }: ModelCall): Turn {
   const briefing = readBriefing(messages[0]?.content ?? '');
   const { role, content } = messages.at(-1) ?? {};
-  if (role === 'tool')
+  if (role === 'tool') {
     return { text: `${readOut(JSON.parse(content ?? ''), briefing)}\n\n${DISCLAIMER}` };
+  }
   return { call: chooseTool(content ?? '', briefing) };
 }
 
 function chooseTool(question: string, { today, form, action }: Briefing): Turn['call'] {
   const mentions = (word: string) => question.toLowerCase().includes(word.toLowerCase());
-  if (action && /call.?out/i.test(question))
+  if (action && /call.?out/i.test(question)) {
     return { name: 'propose_action', input: { name: action, note: question.slice(0, 200) } };
+  }
   if (!form || /task|tarea|tâche/i.test(question)) return { name: 'list_tasks', input: {} };
 
   const where = form.fields.flatMap(({ key, options = [] }) =>
@@ -55,8 +57,9 @@ function chooseTool(question: string, { today, form, action }: Briefing): Turn['
   };
   const fieldKey = form.fields.find(({ key, type }) => type === 'number' && mentions(key))?.key;
   if (fieldKey) return { name: 'total_submissions', input: { ...selection, agg: 'avg', fieldKey } };
-  if (/how many|cuánt|combien/i.test(question))
+  if (/how many|cuánt|combien/i.test(question)) {
     return { name: 'total_submissions', input: { ...selection, agg: 'count' } };
+  }
   return { name: 'find_submissions', input: { ...selection, limit: 8 } };
 }
 
@@ -67,8 +70,9 @@ function readOut(
   if (error) return `I could not look that up. ${error}`;
   if (state) return 'Confirm below, and I will send the request.';
   const [total] = groups ?? [];
-  if (total)
+  if (total) {
     return `It comes to ${Math.round((total.value ?? 0) * 100) / 100}, from ${total.submissions} submissions.\nThis covers: ${covers}`;
+  }
   const lines = [
     ...submissions.map(
       ({ day, by, answers }) => `• ${String(answers[form?.titleField ?? ''])}, on ${day}, by ${by}`,

@@ -60,11 +60,12 @@ async function seedSubmissions(context: Context, worker: Caller, random: Random)
         Date.now() - daysAgo * DAY_MS - random.between(1, 6 * HOUR_MS),
       ).toISOString();
       const values = answers(random, dayIn(worker.timeZone, submittedAt));
-      if (values.condition === 'Failed')
+      if (values.condition === 'Failed') {
         Object.assign(values, {
           photos: [await upload(drawPump())],
           signature: await upload(drawSignature()),
         });
+      }
       bodies.push({
         id: randomUUID(),
         appId,
@@ -149,6 +150,7 @@ async function seedTasks(
     },
     { appId: 'cold-chain', title: 'Calibrate your probe', dueAt: hoursFromNow(120) },
   ] as const;
-  for (const task of tasks)
+  for (const task of tasks) {
     await createTask(db, manager, { ...task, id: randomUUID(), assigneeId: worker.id });
+  }
 }

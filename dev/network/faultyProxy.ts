@@ -24,7 +24,9 @@ export const LOGIN_PAGE: CannedReply = {
   body: '<html><h1>Welcome to our Wi-Fi</h1></html>',
 };
 
-/** Sits between phones and our own server on loopback, and spoils the calls that `faultFor` picks. */
+/**
+ * Sits between phones and our own server on loopback, and spoils the calls that `faultFor` picks.
+ */
 export async function startFaultyProxy(target: string) {
   const agent = new Agent({ keepAlive: true });
   const proxy = {
@@ -57,11 +59,11 @@ export async function startFaultyProxy(target: string) {
   const server = createServer(async (request, response) => {
     const fault = await proxy.faultFor(`${request.method} ${request.url}`);
     if (fault === 'drop-request') response.destroy();
-    else if (typeof fault === 'object')
+    else if (typeof fault === 'object') {
       request
         .resume()
         .once('end', () => response.writeHead(fault.status, fault.headers).end(fault.body));
-    else if (fault !== 'hang') pass(request, response, fault);
+    } else if (fault !== 'hang') pass(request, response, fault);
   });
   server.keepAliveTimeout = 0;
   const { host, stop } = await listenOnLoopback(server);

@@ -82,8 +82,9 @@ export class SimulatedPhone {
       if (field.key in answers) editor.setAnswer(field, answers[field.key]);
     }
     const photoField = editor.form.fields.find(({ type }) => type === 'photo');
-    for (const photo of photos)
+    for (const photo of photos) {
       if (photoField) await editor.addPicture(photoField, uriHolding(photo));
+    }
     return editor;
   }
 
@@ -92,8 +93,9 @@ export class SimulatedPhone {
     const editor = await this.fillIn(filling);
     const problems = await editor.submit();
     await editor.close();
-    if (problems.size > 0)
+    if (problems.size > 0) {
       throw new Error(`These answers are not valid: ${[...problems.keys()].join(', ')}`);
+    }
     return editor.draft.id;
   }
 }

@@ -27,7 +27,9 @@ export async function createScratchStorage() {
 
 type BeforeListen = (app: FastifyInstance, context: Context) => unknown;
 
-/** The real server in this process, on loopback and on scratch storage, with the stand-in sign-in. */
+/**
+ * The real server in this process, on loopback and on scratch storage, with the stand-in sign-in.
+ */
 export async function startScratchServer(
   environment: Environment = {},
   beforeListen?: BeforeListen,

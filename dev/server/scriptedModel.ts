@@ -65,8 +65,9 @@ async function play(
         },
       ],
     });
-    for (const piece of input.match(/.{1,5}/gsu) ?? [])
+    for (const piece of input.match(/.{1,5}/gsu) ?? []) {
       send({ tool_calls: [{ index: 0, function: { arguments: piece } }] });
+    }
   }
   if (!ending) send({}, call ? 'tool_calls' : 'stop');
   if (ending !== 'hang') response.end(ending ? '' : 'data: [DONE]\n\n');

@@ -8,7 +8,9 @@ import type { Environment } from './scratchServer';
 // The same as in production.
 const NODE_FLAGS = scripts.server.match(/--.* /)?.[0].trim().split(' ') ?? [];
 
-/** Runs a server as its own process, on a free loopback port, so that it can be killed or weighed. */
+/**
+ * Runs a server as its own process, on a free loopback port, so that it can be killed or weighed.
+ */
 export async function startServerProcess(settings: Environment, entry = 'server/main.ts') {
   const child = spawn(process.execPath, [...NODE_FLAGS, entry], {
     cwd: ROOT_DIR,

@@ -42,7 +42,9 @@ export async function provision(db: Database, identity: Identity): Promise<strin
   return issueApiToken(db, user.id);
 }
 
-/** Lets a fixed token in for any org. It is swapped for a real one, so the real check still runs. */
+/**
+ * Lets a fixed token in for any org. It is swapped for a real one, so the real check still runs.
+ */
 export function withStandInSignIn(context: Context): Context {
   const realTokens = new Map<string, Promise<string>>();
   return {

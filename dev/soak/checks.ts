@@ -41,8 +41,9 @@ export async function runChecks(backend: Backend, members: TroubledPhone[], ledg
       runs: await runs.all(),
     }));
     // Nothing else that the soak does gives the server cause to refuse.
-    for (const { id, error } of phone.submissions)
+    for (const { id, error } of phone.submissions) {
       if (error?.code === 'form_version_too_old') rejected.add(id);
+    }
     const held = {
       ...phone,
       submissions: phone.submissions.filter(({ status }) => status === 'synced'),
@@ -76,15 +77,17 @@ function* checkSubmissions(
     if (places > 1) yield ['submission doubled', id];
     for (const copy of copies) {
       const { photos, ...stored } = copy.values;
-      if (copy.userId !== userId || !isDeepStrictEqual(stored, answers))
+      if (copy.userId !== userId || !isDeepStrictEqual(stored, answers)) {
         yield ['answers changed', id];
+      }
       if (
         !isDeepStrictEqual(
           picturesIn(photos).map((photo) => hashOf(photo.id)),
           photoHashes,
         )
-      )
+      ) {
         yield ['photo bytes changed', id];
+      }
     }
   }
 }
@@ -92,13 +95,15 @@ function* checkSubmissions(
 function* checkWorkflows({ submissions, runs }: ServerState): Generator<Finding> {
   const runsOf = groupBy(runs, ({ submissionId }) => submissionId);
   for (const { id, values } of submissions) {
-    if ((runsOf.get(id)?.length ?? 0) !== Number(values.condition === 'Failed'))
+    if ((runsOf.get(id)?.length ?? 0) !== Number(values.condition === 'Failed')) {
       yield ['workflow not run once', id];
+    }
   }
   for (const { id, status, history } of runs) {
     if (status === 'running') yield ['workflow stuck', id];
-    if (new Set(history.map(({ stepId }) => stepId)).size < history.length)
+    if (new Set(history.map(({ stepId }) => stepId)).size < history.length) {
       yield ['workflow step repeated', id];
+    }
   }
 }
 
@@ -128,8 +133,9 @@ function* checkAgreement(
     const onPhone = byId(held[kind]);
     for (const row of expected[kind]) {
       const copy = onPhone.get(row.id);
-      if (!isDeepStrictEqual({ ...copy, ...row }, copy))
+      if (!isDeepStrictEqual({ ...copy, ...row }, copy)) {
         yield [`phone disagrees on ${kind}`, row.id];
+      }
       onPhone.delete(row.id);
     }
     for (const id of onPhone.keys()) yield [`phone holds ${kind} that it should not`, id];

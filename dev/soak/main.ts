@@ -62,8 +62,9 @@ async function soak(backend: Backend, members: TroubledPhone[]): Promise<Finding
   const { findings, stored, rejected, photos, runs } = await runChecks(backend, members, ledger);
 
   progress();
-  for (const [kind, count] of [...ledger.faults].sort())
+  for (const [kind, count] of [...ledger.faults].sort()) {
     console.log(`${String(count).padStart(8)}  ${kind}`);
+  }
   console.log(
     `${stored} on the server, with ${photos} photos and ${runs} workflow runs. ${rejected} rejected as too old, and kept on their phones.`,
   );
@@ -78,10 +79,12 @@ async function main() {
   const findings = await soak(backend, members).finally(() =>
     Promise.all([...members, backend].map(({ stop }) => stop())),
   );
-  for (const [check, found] of groupBy(findings, ([name]) => name))
+  for (const [check, found] of groupBy(findings, ([name]) => name)) {
     console.log(`FAILED: ${check} (${found.length}), such as ${found[0]?.[1]}`);
-  if (findings.length === 0)
+  }
+  if (findings.length === 0) {
     console.log('Passed: nothing lost, nothing doubled, and every phone agrees with the server.');
+  }
   process.exit(findings.length === 0 ? 0 : 1);
 }
 

@@ -66,14 +66,18 @@ export async function createTroubledPhone(
 
     async strikeBetweenTurns() {
       state.turnsWithoutSignal -= 1;
-      if (strikes('long spell without signal', 0.01))
+      if (strikes('long spell without signal', 0.01)) {
         state.turnsWithoutSignal = random.between(3, 60);
-      if (strikes('clock jump', 0.03))
+      }
+      if (strikes('clock jump', 0.03)) {
         phone.hardware.clockSkewMs = random.between(-400, 400) * DAY_MS;
-      if (strikes('token expired', 0.03))
+      }
+      if (strikes('token expired', 0.03)) {
         await backend.db.deleteFrom('tokens').where('userId', '=', userId).execute();
-      if (strikes('session ended', 0.01))
+      }
+      if (strikes('session ended', 0.01)) {
         await backend.db.deleteFrom('sessions').where('userId', '=', userId).execute();
+      }
     },
 
     /** Does what a person would after a crash or a sign-out. Says whether the app is usable now. */

@@ -60,10 +60,11 @@ export async function finishDrafts({ member, ledger }: Shift): Promise<void> {
 async function workOnTasks(shift: Shift): Promise<void> {
   const { member, crewIds, ledger, random } = shift;
   const { tasks } = member.phone.services;
-  if (member.isManager)
+  if (member.isManager) {
     ledger.taskIds.add(
       (await tasks.create(APP.appId, { title: 'Inspect', assigneeId: random.pick(crewIds) })).id,
     );
+  }
 
   const known = await tasks.list();
   if (known.length === 0) return;

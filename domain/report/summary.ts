@@ -46,8 +46,9 @@ function figuresFor(field: FieldDef, answers: Answer[], words: ReportWords): [st
       .sort(([, a], [, b]) => b.length - a.length)
       .map(([option, picks]) => [option, picks.length]);
   }
-  if (field.type === 'checkbox')
+  if (field.type === 'checkbox') {
     return [[words.yes, answers.filter((answer) => answer === true).length]];
+  }
 
   const numbers = answers.filter((answer) => typeof answer === 'number');
   if (numbers.length === 0) return [];

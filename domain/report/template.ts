@@ -110,8 +110,9 @@ function answerContent(
   { pictures, words }: Report,
   spelling: Spelling,
 ): Content {
-  if (!holdsPictures(field))
+  if (!holdsPictures(field)) {
     return html`<span class="text">${spelling.answer(answer, field.type)}</span>`;
+  }
   return picturesIn(answer).map((picture) => {
     const address = pictures.get(shownMediaId(picture));
     if (!address) return html`<span class="tag">${words.pictureLeftOut}</span> `;

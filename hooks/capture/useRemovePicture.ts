@@ -9,7 +9,8 @@ export function useRemovePicture(field: FieldDef) {
   const editor = useEditor();
   return useAction(async (id: string) => {
     const title = t(field.type === 'signature' ? 'signature.deleteTitle' : 'camera.deleteTitle');
-    if (await confirm({ title, action: t('common.delete'), isDestructive: true }))
+    if (await confirm({ title, action: t('common.delete'), isDestructive: true })) {
       await editor.removePicture(field, id);
+    }
   });
 }

@@ -15,10 +15,11 @@ export function useFieldScroll() {
   function showField(key: string) {
     // A frame later, once the errors have been laid out.
     requestAnimationFrame(() => {
-      if (content.current)
+      if (content.current) {
         cards.current
           .get(key)
           ?.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y }));
+      }
     });
   }
 

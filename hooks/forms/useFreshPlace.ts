@@ -6,7 +6,9 @@ import type { Fix } from '@/services/device/locator';
 const LOOK_AGAIN_MS = 45_000;
 const FRESH_MS = 2 * 60_000;
 
-/** Looks for the phone's position while a form is open, so that Submit never has to wait for one. */
+/**
+ * Looks for the phone's position while a form is open, so that Submit never has to wait for one.
+ */
 export function useFreshPlace(): () => Place | null {
   const { locator, system } = useDevice();
   const latest = useRef<Fix>(undefined);

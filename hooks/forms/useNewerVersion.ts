@@ -25,8 +25,9 @@ export function useNewerVersion() {
         ? t('fill.willNotCarryOver', { labels: labels.join(', ') })
         : t('fill.allCarryOver');
     const lines = isTooOld ? [t('fill.tooOld'), outcome] : [outcome];
-    if (!(await confirm({ title: t('fill.moveTitle'), lines, action: t('fill.moveAction') })))
+    if (!(await confirm({ title: t('fill.moveTitle'), lines, action: t('fill.moveAction') }))) {
       return;
+    }
     await editor.moveTo(current);
     go.replace('Form', { draftId: editor.draft.id });
   });

@@ -36,8 +36,9 @@ export function* appMistakes(
     yield* triggerMistakes(app, workflow, ['workflows', index]);
     yield* stepMistakes(app, workflow, managerEmails, ['workflows', index, 'steps']);
   }
-  for (const [index, agent] of app.agents.entries())
+  for (const [index, agent] of app.agents.entries()) {
     yield* agentMistakes(app, agent, ['agents', index]);
+  }
   for (const [index, { widgets }] of app.dashboards.entries()) {
     for (const [place, widget] of widgets.entries()) {
       yield* widgetMistakes(app, widget, ['dashboards', index, 'widgets', place]);
@@ -64,8 +65,9 @@ function* missingForm(app: AppDefinition, formId: string | undefined, path: Path
 }
 
 function* badSchedule(schedule: string | undefined, path: Path): Findings {
-  if (schedule && !isCron(schedule))
+  if (schedule && !isCron(schedule)) {
     yield { path, message: 'Use a cron schedule such as "0 7 * * 1"' };
+  }
 }
 
 function* idMistakes(app: AppDefinition, otherApps: PublishedApp[]): Findings {
@@ -74,8 +76,9 @@ function* idMistakes(app: AppDefinition, otherApps: PublishedApp[]): Findings {
     yield* repeats(ids, (index) => [kind, index, 'id']);
     for (const [index, id] of ids.entries()) {
       const owner = findPart(otherApps, kind, id)?.appId;
-      if (owner)
+      if (owner) {
         yield { path: [kind, index, 'id'], message: `The app "${owner}" already uses "${id}"` };
+      }
     }
   }
 }

@@ -26,7 +26,9 @@ export interface Catalogs {
   of(caller: Pick<Caller, 'orgId' | 'catalogTag'>): Promise<Catalog>;
 }
 
-/** The tag changes with every publish and arrives with every caller, so the cache is never stale. */
+/**
+ * The tag changes with every publish and arrives with every caller, so the cache is never stale.
+ */
 export function createCatalogs(db: Database): Catalogs {
   const cache = new LRUCache<string, { tag: string; catalog: Promise<Catalog> }>({ max: 100 });
   return {

@@ -24,8 +24,9 @@ export function fieldOf(form: Form, key: string | undefined): FieldDef | undefin
 }
 
 export function* missingField(form: Form, key: string | undefined, path: Path): Findings {
-  if (key && !fieldOf(form, key))
+  if (key && !fieldOf(form, key)) {
     yield { path, message: `The form "${form.id}" has no field "${key}"` };
+  }
 }
 
 /** A condition that compares with a value the field can never hold is a typo. */
@@ -74,8 +75,9 @@ function* fieldMistakes(form: Form, field: FieldDef, path: Path): Findings {
     }
   }
   if (min > max) yield { path: [...path, 'min'], message: 'Is above max' };
-  if (type === 'choice' && !options)
+  if (type === 'choice' && !options) {
     yield { path: [...path, 'options'], message: 'A choice needs options' };
+  }
   yield* repeats(options ?? [], (index) => [...path, 'options', index]);
 
   if (!visibleIf) return;

@@ -77,8 +77,9 @@ function checkDefinition(
       otherApps: apps.filter(({ id }) => id !== app.id),
       managerEmails,
     };
-    for (const finding of appMistakes(app, surroundings))
+    for (const finding of appMistakes(app, surroundings)) {
       issues.addIssue({ code: 'custom', ...finding });
+    }
   });
   const { data, error } = schema.safeParse(document);
   if (error) throw refusalNaming('invalid_definition', mistakesIn(error));

@@ -40,10 +40,12 @@ export function confirmProposal(
 ): Promise<WorkflowRun> {
   return db.transaction().execute(async (tx) => {
     const proposal = await lockProposal(tx, caller, key);
-    if (proposal.actionState === 'dismissed')
+    if (proposal.actionState === 'dismissed') {
       throw new Refusal('already_decided', 'This action was dismissed');
-    if (proposal.runId)
+    }
+    if (proposal.runId) {
       return runsSeenBy(tx, caller).where('id', '=', proposal.runId).executeTakeFirstOrThrow();
+    }
 
     await startRuns(tx, caller.orgId, [
       { workflow, cause: proposal.id, starterId: caller.id, note: proposal.text },
@@ -63,8 +65,9 @@ export function dismissProposal(
 ): Promise<ChatMessage> {
   return db.transaction().execute(async (tx) => {
     const proposal = await lockProposal(tx, caller, key);
-    if (proposal.actionState === 'confirmed')
+    if (proposal.actionState === 'confirmed') {
       throw new Refusal('already_decided', 'This action has already run');
+    }
     await settle(tx, proposal, { actionState: 'dismissed' });
     return { ...proposal, actionState: 'dismissed' };
   });

@@ -20,14 +20,16 @@ export async function answer(
   try {
     const messages = await exchange(context, scope, question, stream);
     for (const { id, role, actionName, text } of messages) {
-      if (role === 'action')
+      if (role === 'action') {
         stream.send('action', { proposalId: id, name: actionName, note: text });
+      }
     }
     stream.send('done', { messages });
   } catch (error) {
     // Only the kind is logged: a provider's error can quote the prompt or the key.
-    if (!stream.closed.aborted)
+    if (!stream.closed.aborted) {
       context.log.warn({ kind: error?.constructor.name }, 'The assistant did not answer');
+    }
     const { code, message } =
       error instanceof Refusal
         ? error
@@ -44,8 +46,9 @@ async function exchange(
   question: Question,
   stream: EventStream,
 ): Promise<ChatMessage[]> {
-  if (!model)
+  if (!model) {
     throw new Refusal('assistant_not_set_up', 'The assistant has not been set up on this server.');
+  }
   const { caller, agent } = scope;
   const onText = (text: string) => stream.send('token', { text });
   const [answered, history] = await Promise.all([
@@ -56,8 +59,9 @@ async function exchange(
 
   const [asked, replied] = answered;
   if (asked && replied) {
-    if (asked.text !== question.text || asked.agentId !== agent.id)
+    if (asked.text !== question.text || asked.agentId !== agent.id) {
       throw new Refusal('id_in_use', 'Another message already has this id');
+    }
     onText(replied.text);
     return answered;
   }

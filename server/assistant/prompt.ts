@@ -37,8 +37,9 @@ function instructions({ agent, caller, catalog }: Scope): string {
 }
 
 function toModelMessage({ role, text, actionName, actionState }: ChatMessage): ModelMessage {
-  if (role === 'action')
+  if (role === 'action') {
     return { role: 'assistant', content: `(Action ${actionName}, ${actionState}: ${text})` };
+  }
   return { role, content: text };
 }
 

@@ -32,8 +32,9 @@ const COMPARISONS = { eq: '==', gt: '>', gte: '>=', lt: '<', lte: '<=' };
 
 function matches({ key, op, value }: Condition): RawBuilder<SqlBool> {
   if (op === 'ne') return sql`not ${matches({ key, op: 'eq', value })}`;
-  if (op === 'contains')
+  if (op === 'contains') {
     return sql`strpos(lower(answers ->> ${key}::text), lower(${String(value)})) > 0`;
+  }
   // A box that nobody touched is unticked.
   const answer = sql`coalesce(answers -> ${key}::text, 'false')`;
   return sql`jsonb_path_exists(${answer}, ${`$ ? (@ ${COMPARISONS[op]} $value)`}, ${JSON.stringify({ value })})`;
@@ -47,11 +48,13 @@ function select(
 ) {
   const { formId, where } = selection;
   const form = formIdsInScope(agent).includes(formId) && currentForm(catalog, formId);
-  if (!form)
+  if (!form) {
     throw new Refusal('forbidden', `formId must be one of: ${formIdsInScope(agent).join(', ')}`);
+  }
   for (const key of [...where.map((condition) => condition.key), ...otherKeys]) {
-    if (key && !form.fields.some((field) => field.key === key))
+    if (key && !form.fields.some((field) => field.key === key)) {
       throw new Refusal('not_found', `The form has no field "${key}"`);
+    }
   }
 
   const readable = submissionsReadableBy(db, caller, catalog).where('formId', '=', formId);

@@ -50,12 +50,15 @@ const proposeAction = defineTool(
   }),
   async ({ agent, proposals }, proposal) => {
     const names = agent.actions.map(({ name }) => name);
-    if (!names.includes(proposal.name))
+    if (!names.includes(proposal.name)) {
       throw new Refusal('not_found', `name must be one of: ${names.join(', ')}`);
-    if (proposals.length === MOST_PROPOSALS)
+    }
+    if (proposals.length === MOST_PROPOSALS) {
       throw new Refusal('too_large', `One reply may propose ${MOST_PROPOSALS} actions at most`);
-    if (!proposals.some(({ name, note }) => name === proposal.name && note === proposal.note))
+    }
+    if (!proposals.some(({ name, note }) => name === proposal.name && note === proposal.note)) {
       proposals.push(proposal);
+    }
     return { state: 'Proposed, and not run. The user will see a card to confirm or dismiss.' };
   },
 );

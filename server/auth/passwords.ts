@@ -25,7 +25,9 @@ interface SignInTry {
   address: string;
 }
 
-/** Returns the user's id. Only wrong guesses count, so a crew on one address is never locked out. */
+/**
+ * Returns the user's id. Only wrong guesses count, so a crew on one address is never locked out.
+ */
 export async function checkPassword(db: Database, attempt: SignInTry): Promise<string> {
   const { org, email, password, address } = attempt;
   const allowances = [

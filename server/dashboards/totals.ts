@@ -27,7 +27,10 @@ function shareOf(widget: Widget, index: number) {
   return sql`(${sql.lit(index)}, ${formId}, ${sql.lit(agg === 'count')}, ${group}, ${value})`;
 }
 
-/** Each widget's groups, from one pass over the submissions. A blank is not a zero, and an unticked box is not counted. */
+/**
+ * Each widget's groups, from one pass over the submissions. A blank is not a zero, and an unticked
+ * box is not counted.
+ */
 export async function totalsOf(
   db: Database,
   submissions: SubmissionQuery,

@@ -26,7 +26,9 @@ export function refusalFor(error: FastifyError, request: FastifyRequest): Refusa
   return new Refusal('server_error', 'Something went wrong on the server. Try again.');
 }
 
-/** Every failure leaves as `{code, message}`, which is how a phone tells our answer from a proxy's. */
+/**
+ * Every failure leaves as `{code, message}`, which is how a phone tells our answer from a proxy's.
+ */
 export function answerErrors(app: FastifyInstance): void {
   app.setNotFoundHandler(() => {
     throw new Refusal('no_such_route', 'There is no such route');

@@ -15,7 +15,10 @@ export interface Label {
   caption: string;
 }
 
-/** One label for each row. A code is checked before it is printed, since stickers are hard to recall. */
+/**
+ * One label for each row. A code is checked before it is printed, since stickers are hard to
+ * recall.
+ */
 export function readLabels(form: FormDef, file: Buffer): Label[] {
   const fields = form.fields.filter(canBePrefilled);
   const { rows, unknownHeadings } = readSheet(

@@ -61,11 +61,13 @@ export const mediaRoutes: Routes = async (app, context) => {
         .where((match) => match.and({ orgId: caller.orgId, id: photoId }))
         .executeTakeFirst();
       if (!photo) notFound('photo');
-      if (photo.userId !== caller.id && !(await isInReadableSubmission(caller, photoId)))
+      if (photo.userId !== caller.id && !(await isInReadableSubmission(caller, photoId))) {
         notFound('photo');
+      }
 
-      if (query.edge)
+      if (query.edge) {
         return reply.type('image/jpeg').send(await thumbnailOf(media, photo.key, query.edge));
+      }
       const bytes = await media.open(photo.key);
       return reply.type(photo.contentType).header('content-length', photo.bytes).send(bytes);
     },

@@ -22,7 +22,9 @@ const claimId = prepare<{ key: string; userId: string; sha256: string }>(`
   on conflict (org_id, id) do update set key = media.key
   returning key, user_id, sha256`);
 
-/** Streams a photo to the store under a key of its own, so that no upload can touch another's bytes. */
+/**
+ * Streams a photo to the store under a key of its own, so that no upload can touch another's bytes.
+ */
 export async function storeUpload(
   { db, media }: Context,
   caller: Caller,

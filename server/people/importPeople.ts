@@ -49,7 +49,9 @@ function readPeople(file: Buffer): NewUser[] {
   return [...people.values()];
 }
 
-/** All or nothing. People who are already there keep their password, and stay disabled if they are. */
+/**
+ * All or nothing. People who are already there keep their password, and stay disabled if they are.
+ */
 export async function importPeople(
   context: Context,
   orgId: string,

@@ -46,8 +46,9 @@ export async function inviteUser(
     .executeTakeFirst();
   if (!user) throw new Refusal('id_in_use', `${email} is already in this organization`);
 
-  if (context.mailer)
+  if (context.mailer) {
     await enqueue(context.db, 'mailPasswordLink', [{ userId: user.id, invited: true }]);
+  }
   return { user, passwordLink: await createPasswordLink(context, user.id) };
 }
 

@@ -20,7 +20,9 @@ export function findChromium(setting: string | undefined): string {
   throw new Error('CHROMIUM_PATH: Chromium was not found. Install it, or set this to its path.');
 }
 
-/** Prints one document at a time, each in a process of its own, so that its memory is given back. */
+/**
+ * Prints one document at a time, each in a process of its own, so that its memory is given back.
+ */
 export function createPrinter(chromiumPath: string | undefined): Printer {
   const inTurn = pLimit(1);
   return (html) =>

@@ -24,8 +24,9 @@ export async function composeReportMail(
   const pdf = await buffer(await context.media.open(fileKey));
   const fits = pdf.length <= MOST_ATTACHED_BYTES;
   if (fits) attachments.push({ filename: `${name}.pdf`, content: pdf });
-  else
+  else {
     paragraphs.push('The PDF is too large to mail. A manager can share it from the Reports tab.');
+  }
 
   if (run.isPartial) {
     const csv = await csvWithin(context, run, name, MOST_ATTACHED_BYTES - (fits ? pdf.length : 0));

@@ -65,12 +65,14 @@ export function formOf({ appId, formId, formVersion }: Arrival, catalog: Catalog
     );
   }
   const form = catalog.forms.get(formVersionId(formId, formVersion));
-  if (!form)
+  if (!form) {
     throw new Refusal(
       'form_version_unknown',
       `Version ${formVersion} of "${formId}" is not published here`,
     );
-  if (form.appId !== appId)
+  }
+  if (form.appId !== appId) {
     throw new Refusal('invalid_request', `appId: This form belongs to "${form.appId}"`);
+  }
   return form;
 }

@@ -5,7 +5,9 @@ import type { Database } from '../database/connect';
 import { anyOf } from '../database/expressions';
 import type { Accepted } from './judge';
 
-/** Looks up the photos, originals and tasks that submissions name, and returns the check for each. */
+/**
+ * Looks up the photos, originals and tasks that submissions name, and returns the check for each.
+ */
 export async function loadLinkCheck(db: Database, caller: Caller, submissions: Accepted[]) {
   const { orgId, id: userId } = caller;
   const uploads = await lookUp(
@@ -40,16 +42,20 @@ export async function loadLinkCheck(db: Database, caller: Caller, submissions: A
     const { mediaIds, formId, replacesId, taskId } = submission;
     if (replacesId) {
       const original = originals.get(replacesId);
-      if (!original)
+      if (!original) {
         throw new Refusal('original_missing', 'The submission to replace is not here yet');
-      if (original.userId !== userId)
+      }
+      if (original.userId !== userId) {
         throw new Refusal('forbidden', 'Only its author can replace a submission');
-      if (original.formId !== formId)
+      }
+      if (original.formId !== formId) {
         throw new Refusal('invalid_request', 'replacesId: Belongs to another form');
+      }
     }
     const missing = mediaIds.filter((id) => !uploads.has(id));
-    if (missing.length > 0)
+    if (missing.length > 0) {
       throw new Refusal('media_missing', `Upload these first: ${missing.join(', ')}`);
+    }
     return taskId && !ownTasks.has(taskId) ? { ...submission, taskId: null } : submission;
   };
 }

@@ -16,7 +16,9 @@ const runs = sql<Listed['runs']>`(
   select json_agg(json_build_object('status', status, 'history', history)) from workflow_runs
   where org_id = submissions.org_id and submission_id = submissions.id)`;
 
-/** Reads any number of one form's submissions, oldest first, holding no connection between pages. */
+/**
+ * Reads any number of one form's submissions, oldest first, holding no connection between pages.
+ */
 export async function* pagesOf(query: SubmissionQuery): AsyncGenerator<Listed[]> {
   const inOrder = query
     .select([...SUBMISSION_COLUMNS, 'bytes', runs.as('runs')])

@@ -106,8 +106,9 @@ function pageOf(candidates: LogRow[], until: LogMark): LogPage {
   let bytes = 0;
   for (const [index, row] of candidates.entries()) {
     bytes += row.bytes;
-    if (bytes >= PAGE_BYTES || index + 1 === PAGE_ROWS)
+    if (bytes >= PAGE_BYTES || index + 1 === PAGE_ROWS) {
       return { rows: candidates.slice(0, index + 1), end: row };
+    }
   }
   return { rows: candidates, end: until };
 }

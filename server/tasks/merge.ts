@@ -38,8 +38,9 @@ export function merge(
     if (wins) won.push(field);
 
     const knowinglyReplaced = wins && standing.revision <= seenRevision;
-    if (knowinglyReplaced || standing.by === by || isDeepStrictEqual(task[field], fields[field]))
+    if (knowinglyReplaced || standing.by === by || isDeepStrictEqual(task[field], fields[field])) {
       continue;
+    }
     const [loser, value] = wins ? [standing.by, task[field]] : [by, fields[field]];
     lost.set(loser, { ...lost.get(loser), [field]: value });
   }

@@ -167,8 +167,9 @@ async function applyWrite(
 }
 
 async function tellAssignee(tx: Database, caller: Caller, task: Task): Promise<void> {
-  if (task.assigneeId !== caller.id)
+  if (task.assigneeId !== caller.id) {
     await tell(tx, caller, task.assigneeId, task, { kind: 'task_assigned' });
+  }
 }
 
 function tell(

@@ -35,8 +35,9 @@ export async function carryOn(context: RunContext, run: OrgRun): Promise<OrgRun>
 
   const result = await performStep(context, run, step);
   if (result === 'waiting') return { ...run, status: 'waiting_approval' };
-  if (result === 'done' || result === 'not_met')
+  if (result === 'done' || result === 'not_met') {
     return carryOn(context, afterStep(run, { outcome: result }));
+  }
   return fail(context.db, run, result);
 }
 
@@ -51,8 +52,9 @@ export function afterStep(
     { stepId, by: null, at: new Date().toISOString(), comment: '', ...result },
   ];
   const ended = { ...run, history, currentStepId: null };
-  if (result.outcome === 'rejected' || result.outcome === 'failed')
+  if (result.outcome === 'rejected' || result.outcome === 'failed') {
     return { ...ended, status: result.outcome };
+  }
   if (result.outcome === 'not_met') return { ...ended, status: 'done' };
 
   const next = run.steps[run.steps.findIndex(({ id }) => id === stepId) + 1];

@@ -19,8 +19,9 @@ export async function decide(
     if (locked?.orgId !== caller.orgId) notFound('workflow run');
     const step = waitingStep(locked);
     if (step?.id !== decision.stepId) return locked;
-    if (!mayDecide(caller, step))
+    if (!mayDecide(caller, step)) {
       throw new Refusal('forbidden', "You are not one of this step's approvers");
+    }
     return settle({ db: tx, mailer }, caller, locked, decision);
   });
 
@@ -43,8 +44,9 @@ async function settle(
 ): Promise<OrgRun> {
   const outcome = decision === 'approve' ? 'approved' : 'rejected';
   const decided = afterStep(run, { outcome, by: caller.id, comment, decisionId: id });
-  if (run.starterId !== caller.id)
+  if (run.starterId !== caller.id) {
     await tellStarter(context.db, decided, { kind: outcome, comment });
+  }
   const advanced = await carryOn(context, decided);
   await saveRun(context.db, advanced);
   return advanced;

@@ -94,8 +94,9 @@ function readEvents(
       body: JSON.stringify(body),
       signal,
     });
-    if (!response.ok || !response.body)
+    if (!response.ok || !response.body) {
       throw refusalIn(parseJson(await response.text()), response.status);
+    }
 
     const parser = createParser({ onEvent: ({ event, data }) => onEvent(event, parseJson(data)) });
     const decoder = new TextDecoder();

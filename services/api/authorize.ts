@@ -37,7 +37,10 @@ export function createAuthorizer(
     if (!closed.aborted) await events.onRefreshed(credentials);
   }
 
-  /** Makes a request as the user. On a 401 it refreshes once, shared by all who got one, and tries again. */
+  /**
+   * Makes a request as the user. On a 401 it refreshes once, shared by all who got one, and tries
+   * again.
+   */
   return async function authorized<Result>(
     request: (headers: Headers) => Promise<Result>,
   ): Promise<Result> {
@@ -49,12 +52,14 @@ export function createAuthorizer(
       if (reasonFor(error).code !== 'unauthorized') throw error;
     }
     try {
-      if (tried === credentials)
+      if (tried === credentials) {
         await (refreshing ??= fetchToken().finally(() => (refreshing = undefined)));
+      }
       return await attempt();
     } catch (error) {
-      if (['session_ended', 'unauthorized'].includes(reasonFor(error).code) && !closed.aborted)
+      if (['session_ended', 'unauthorized'].includes(reasonFor(error).code) && !closed.aborted) {
         events.onEnded();
+      }
       throw error;
     }
   };

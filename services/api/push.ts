@@ -27,8 +27,9 @@ export function createStreamPush(api: Api): PushService {
     // The app carries on without push.
     await api.stream({ path: '/push', body: { token }, cancel, onEvent }).catch(() => {});
     // Spread out, so that a restarted server is not met by every phone at once.
-    if (!cancel.aborted)
+    if (!cancel.aborted) {
       retry = setTimeout(() => listen(token, cancel, wait), wait * (0.5 + Math.random()));
+    }
   }
 
   function unregister() {

@@ -21,7 +21,10 @@ export interface RawReply {
   body: string;
 }
 
-/** Gives up after 20 s without progress. A fixed deadline would never let a photo through a weak link. */
+/**
+ * Gives up after 20 s without progress. A fixed deadline would never let a photo through a weak
+ * link.
+ */
 export async function whileProgressing<Result>(
   transfer: (signal: AbortSignal, progressed: (bytesSent?: number) => void) => Promise<Result>,
   cancel?: AbortSignal,

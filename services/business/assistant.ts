@@ -16,7 +16,10 @@ import type { SyncEngine } from '../sync/engine';
 
 export type ThreadItem = (ChatMessage & { run?: WorkflowRun }) | (OpenQuestion & { role: 'open' });
 
-/** The latest reply as it arrives. It is kept apart from the thread, so that a token redraws nothing else. */
+/**
+ * The latest reply as it arrives. It is kept apart from the thread, so that a token redraws nothing
+ * else.
+ */
 export interface LiveReply {
   questionId: string | null;
   text: string;
@@ -41,8 +44,9 @@ export function createAssistant({ db, api, device, clock }: Core, sync: SyncEngi
       body: { id, text },
       cancel: stopping.signal,
       onEvent(name, data) {
-        if (name === 'token')
+        if (name === 'token') {
           live.setState((reply) => ({ text: reply.text + tokenEventSchema.parse(data).text }));
+        }
         if (name === 'done') messages = doneEventSchema.parse(data).messages;
         if (name === 'error') throw refusalIn(data);
       },

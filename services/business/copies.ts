@@ -43,15 +43,17 @@ export function createCopies(core: Core, photos: Photos) {
     const leftBehind = carried.leftBehind.map(({ label }) => label);
     // There is only ever one copy, or the same work could be submitted twice.
     if (successor?.status === 'draft') return { draftId: successor.id, leftBehind };
-    if (successor || first.replacedById)
+    if (successor || first.replacedById) {
       throw new Refusal('already_replaced', 'A copy has been submitted');
+    }
 
     const draft = copyOf(first, blankDraft(core, form, {}));
     const newPhotos: Photo[] = [];
     async function duplicate(photoId: string | undefined): Promise<string | undefined> {
       // The server has a synced submission's pictures. A rejected one's exist only on this phone.
-      if (!photoId || (first.status !== 'synced' && !(await photos.isOnPhone(photoId))))
+      if (!photoId || (first.status !== 'synced' && !(await photos.isOnPhone(photoId)))) {
         return undefined;
+      }
       const copyId = await photos.duplicate(photoId);
       newPhotos.push({
         id: copyId,

@@ -3,7 +3,9 @@ import type { Core } from '../core';
 
 export function createCrew({ db, api }: Core) {
   return {
-    /** Everyone in the org, by name. Disabled people are included, since records still name them. */
+    /**
+     * Everyone in the org, by name. Disabled people are included, since records still name them.
+     */
     async people(): Promise<User[]> {
       const people = await db.read(({ users }) => users.all());
       return people.sort((a, b) => a.displayName.localeCompare(b.displayName));

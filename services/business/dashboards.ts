@@ -44,8 +44,9 @@ export function createDashboards(core: Core) {
     period: Period,
   ): Promise<string | null> {
     const { org } = await accountOf(repositories, userId);
-    if (!core.status.getState().failure || period === 'all' || period > org.historyDays)
+    if (!core.status.getState().failure || period === 'all' || period > org.historyDays) {
       return null;
+    }
     return (await repositories.settings.get('pulledAt')) ?? null;
   }
 

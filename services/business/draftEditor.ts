@@ -90,7 +90,9 @@ export function createDraftEditor(
         ),
       ),
 
-    /** Each save is a new copy with its own id. Without marks, the photo goes back to its original. */
+    /**
+     * Each save is a new copy with its own id. Without marks, the photo goes back to its original.
+     */
     setMarkup: (
       field: FieldDef,
       id: string,

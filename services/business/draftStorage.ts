@@ -11,7 +11,10 @@ import { Failure } from '../failure';
 import { queueSubmission } from '../sync/queueSubmission';
 import type { Photos } from './photos';
 
-/** The two ways that a draft is written. Neither can touch a submission that has left the draft state. */
+/**
+ * The two ways that a draft is written. Neither can touch a submission that has left the draft
+ * state.
+ */
 export function createDraftStorage({ db, clock, userId }: Core, photos: Photos) {
   async function write(
     draft: LocalSubmission,
@@ -53,8 +56,9 @@ export function createDraftStorage({ db, clock, userId }: Core, photos: Photos) 
           updatedAt: submittedAt,
           day: dayIn(org.timeZone, submittedAt),
         };
-        if (byteLength(JSON.stringify(bodyOf(submission))) > limits.submissionBytes)
+        if (byteLength(JSON.stringify(bodyOf(submission))) > limits.submissionBytes) {
           throw new Failure('answers_too_large');
+        }
 
         await queueSubmission(repositories, submission);
         if (draft.copyOfId) await supersedeRejected(repositories, draft.copyOfId, draft.id);
@@ -62,7 +66,10 @@ export function createDraftStorage({ db, clock, userId }: Core, photos: Photos) 
   };
 }
 
-/** A rejected submission stays readable, but once its copy is submitted it no longer needs attention. */
+/**
+ * A rejected submission stays readable, but once its copy is submitted it no longer needs
+ * attention.
+ */
 async function supersedeRejected(
   { submissions, outbox }: Repositories,
   id: string,

@@ -10,7 +10,9 @@ export interface FieldState {
   isVisible: boolean;
 }
 
-/** A store for each field, so that a keystroke redraws only that field and those that depend on it. */
+/**
+ * A store for each field, so that a keystroke redraws only that field and those that depend on it.
+ */
 export function createFieldStores(form: FormDef, initial: Answers) {
   const answers = { ...initial };
   const stores = new Map<string, StoreApi<FieldState>>();

@@ -60,8 +60,9 @@ async function putIntoWords(
   function textOf({ event, actorId }: Notice): string {
     const name = people.get(actorId ?? '')?.displayName ?? 'Waypost';
     if (event.kind === 'message') return actorId ? `${event.message} (${name})` : event.message;
-    if (event.kind === 'task_edit_lost')
+    if (event.kind === 'task_edit_lost') {
       return t('notices.task_edit_lost', { name, lost: describeLost(t, event.lost, people) });
+    }
     const text = t(`notices.${event.kind}`, { name });
     return 'comment' in event && event.comment
       ? t('common.labelled', { label: text, value: event.comment })

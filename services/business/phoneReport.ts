@@ -13,7 +13,10 @@ const MOST_PICTURES = 80;
 export type ReportLanguage = Pick<Report, 'locale' | 'words'>;
 export type ReportContent = Pick<Report, 'title' | 'range' | 'entries' | 'asOf'>;
 
-/** The rows of a report. Undefined when this phone does not hold the whole range, or it is too large. */
+/**
+ * The rows of a report. Undefined when this phone does not hold the whole range, or it is too
+ * large.
+ */
 export function entriesOnPhone(
   { db, userId, clock }: Core,
   appId: string,
@@ -23,8 +26,9 @@ export function entriesOnPhone(
   return db.read(async (repositories) => {
     const { org } = await accountOf(repositories, userId);
     const firstWholeDay = addDays(dayIn(org.timeZone, clock.now()), 1 - org.historyDays);
-    if (days.from < firstWholeDay || !(await repositories.settings.get('pulledAt')))
+    if (days.from < firstWholeDay || !(await repositories.settings.get('pulledAt'))) {
       return undefined;
+    }
 
     const submissions = await repositories.submissions.list(
       { appId, formId, days, counted: true },

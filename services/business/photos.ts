@@ -28,11 +28,12 @@ export function createPhotos({ device, api, userId }: Core) {
     const path = `${downloadsFolder(userId)}/${id}-${size}.jpg`;
     if (await files.uriOf(path)) return path;
     const address = size === 'full' ? `/media/${id}` : `/media/${id}?edge=${REPORT_PICTURE_EDGE}`;
-    if (!downloading.has(path))
+    if (!downloading.has(path)) {
       downloading.set(
         path,
         fewAtOnce(() => api.download(address, path)).finally(() => downloading.delete(path)),
       );
+    }
     await downloading.get(path);
     return path;
   }

@@ -1,6 +1,9 @@
 const OUT_OF_VIEW_MS = 2000;
 
-/** The camera reports a code many times a second. This lets it through once each time it comes into view. */
+/**
+ * The camera reports a code many times a second. This lets it through once each time it comes into
+ * view.
+ */
 export function createScanGate(now: () => number) {
   const lastSeen = new Map<string, number>();
   return {
@@ -10,7 +13,9 @@ export function createScanGate(now: () => number) {
       return now() - seenAt > OUT_OF_VIEW_MS;
     },
 
-    /** While the camera was off nobody was looking, so what was in view is taken to be there still. */
+    /**
+     * While the camera was off nobody was looking, so what was in view is taken to be there still.
+     */
     resume() {
       const stoppedAt = Math.max(...lastSeen.values());
       for (const [code, seenAt] of lastSeen) {

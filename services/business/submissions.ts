@@ -86,14 +86,18 @@ export function createSubmissions({ db }: Core, photos: Photos) {
       return { lastVisit: visits.find(isAnother), otherDraft: drafts.find(isAnother) };
     },
 
-    /** A draft or a rejected submission goes at once, with its photos. A synced one is deleted on the server. */
+    /**
+     * A draft or a rejected submission goes at once, with its photos. A synced one is deleted on
+     * the server.
+     */
     async remove(id: string): Promise<void> {
       const removed = await db.write(async (repositories) => {
         const detail = await detailOf(repositories, id);
         if (!detail) return [];
         const { status, appId } = detail.submission;
-        if (status === 'queued' || status === 'syncing')
+        if (status === 'queued' || status === 'syncing') {
           throw new Refusal('not_ready', 'It is on its way to the server');
+        }
         if (status === 'synced') {
           await repositories.outbox.add({
             kind: 'deletion',

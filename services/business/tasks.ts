@@ -25,9 +25,9 @@ async function withUnsentEdits(
   }
   for (const { kind, entityId, payload } of await outbox.unsentForTasks()) {
     if (kind === 'newTask') tasks.set(entityId, tasks.get(entityId) ?? payload);
-    else if (kind === 'taskEdit')
+    else if (kind === 'taskEdit') {
       apply(entityId, { ...pickTaskFields(payload), updatedAt: payload.updatedAt });
-    else apply(payload.taskId ?? '', { status: 'done', submissionId: payload.id });
+    } else apply(payload.taskId ?? '', { status: 'done', submissionId: payload.id });
   }
   return tasks;
 }
@@ -83,7 +83,10 @@ export function createTasks({ db, device, clock, userId }: Core) {
       return task;
     },
 
-    /** Takes the task as the user saw it, and only the fields they changed. Others' edits to the rest stand. */
+    /**
+     * Takes the task as the user saw it, and only the fields they changed. Others' edits to the
+     * rest stand.
+     */
     edit: (
       { id, revision }: Pick<Task, 'id' | 'revision'>,
       changes: Partial<TaskFields>,

@@ -26,6 +26,7 @@ export async function tidyUp({ db, device, userId }: Core): Promise<void> {
     await repositories.settings.set('tidiedAt', now);
   });
   const downloads = downloadsFolder(userId);
-  if ((await device.files.folderBytes(downloads)) > MOST_DOWNLOADED_BYTES)
+  if ((await device.files.folderBytes(downloads)) > MOST_DOWNLOADED_BYTES) {
     await device.files.removeFolder(downloads);
+  }
 }

@@ -10,7 +10,10 @@ const PRAGMAS = `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA fo
 
 type Work<Result> = (repositories: Repositories) => Promise<Result>;
 
-/** One connection, used by one caller at a time. Never call it from inside its own `read` or `write`. */
+/**
+ * One connection, used by one caller at a time. Never call it from inside its own `read` or
+ * `write`.
+ */
 export interface Database {
   read<Result>(work: Work<Result>): Promise<Result>;
   /** One transaction. Listeners hear of it only after it has committed. */
@@ -90,8 +93,9 @@ async function migrate(connection: SqlConnection): Promise<void> {
     [],
   );
   const applied = stored?.user_version ?? 0;
-  if (applied > migrations.length)
+  if (applied > migrations.length) {
     throw new Error('This data was saved by a newer Waypost. Update the app.');
+  }
   for (const [index, script] of migrations.entries()) {
     if (index < applied) continue;
     await inTransaction(connection, () =>

@@ -20,8 +20,9 @@ export function createSignInBrowser(redirectUri: string): SignInBrowser {
         { authorizationEndpoint: pageUrl },
         { preferEphemeralSession: true },
       );
-      if (result.type !== 'success' || !result.params.code || !request.codeVerifier)
+      if (result.type !== 'success' || !result.params.code || !request.codeVerifier) {
         return undefined;
+      }
       return { code: result.params.code, codeVerifier: request.codeVerifier, redirectUri };
     },
   };

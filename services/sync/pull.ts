@@ -82,23 +82,30 @@ async function applyChanges(repositories: Repositories, changes: Change[]): Prom
     await mirror?.put(ofEntity.map(({ data }) => data).filter(Boolean));
     await mirror?.remove(ofEntity.filter(({ data }) => !data).map(({ id }) => id));
     // The server has these, even if its reply to the push never arrived.
-    if (entity === 'submission')
+    if (entity === 'submission') {
       await repositories.outbox.removeSubmissions(ofEntity.map(({ id }) => id));
+    }
   }
 }
 
-/** The server was restored, or this user's rights changed. Nothing is dropped until the new pull is whole. */
+/**
+ * The server was restored, or this user's rights changed. Nothing is dropped until the new pull is
+ * whole.
+ */
 async function startOver(repositories: Repositories): Promise<void> {
   for (const mirror of Object.values(mirrorsIn(repositories))) await mirror.doubtAll();
   await repositories.settings.set('cursor', null);
   await repositories.settings.set('pulledAt', null);
 }
 
-/** After a whole pull, what it did not bring is gone from the server. Our own work is sent again. */
+/**
+ * After a whole pull, what it did not bring is gone from the server. Our own work is sent again.
+ */
 async function settleUnconfirmed(repositories: Repositories, userId: string): Promise<void> {
   // Their photos are uploaded again only if the server says that it lacks them too.
-  for (const lost of await repositories.submissions.unconfirmedOf(userId))
+  for (const lost of await repositories.submissions.unconfirmedOf(userId)) {
     await queueSubmission(repositories, lost, []);
+  }
   for (const mirror of Object.values(mirrorsIn(repositories))) {
     const ids = await mirror.unconfirmedIds();
     if (ids.length > 0) await mirror.remove(ids);

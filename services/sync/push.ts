@@ -22,22 +22,18 @@ export function startPush(core: Core): () => Promise<boolean> {
   let fruitlessTries = 0;
 
   async function sendLoad(items: OutboxItem[]): Promise<Undelivered[]> {
-    const isSubmissions = items[0]?.kind === 'submission';
-    if (isSubmissions)
-      await db.write(({ submissions }) =>
-        submissions.setStatus(
-          items.map(({ entityId }) => entityId),
-          'syncing',
-        ),
-      );
+    if (items[0]?.kind !== 'submission') return deliverEach(core, items);
+
+    const ids = items.map(({ entityId }) => entityId);
+    await db.write(({ submissions }) => submissions.setStatus(ids, 'syncing'));
+    const deliver = items.length > 1 ? deliverBatch : deliverEach;
     try {
-      const undelivered = await (isSubmissions && items.length > 1
-        ? deliverBatch(core, items)
-        : deliverEach(core, items));
+      const undelivered = await deliver(core, items);
       if (undelivered.length < items.length) batchSize = Math.min(batchSize * 2, limits.batchItems);
       return undelivered;
     } catch {
-      // Nobody is blamed for a failed batch. It shrinks until it gets through, or the culprit is alone.
+      // Nobody is blamed for a failed batch. It shrinks until it gets through, or the culprit is
+      // alone.
       batchSize = Math.ceil(items.length / 4);
       return [];
     }
@@ -73,8 +69,9 @@ export function startPush(core: Core): () => Promise<boolean> {
 
 /** Whether the fault is not the item's own, so that the next would meet it too. */
 function isOutage(error: unknown): boolean {
-  if (error instanceof Refusal)
+  if (error instanceof Refusal) {
     return error.status === 401 || error.status === 429 || error.status === 503;
+  }
   return reasonFor(error).code !== 'photo_missing';
 }
 

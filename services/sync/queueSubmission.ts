@@ -4,7 +4,10 @@ import { bodyOf } from '@waypost/domain/submissions';
 import type { Repositories } from '../database/repositories';
 import type { LocalSubmission } from '../database/repositories/submissions';
 
-/** Stores a submission as queued and puts it in the outbox, behind its photos. Call it inside a write. */
+/**
+ * Stores a submission as queued and puts it in the outbox, behind its photos. Call it inside a
+ * write.
+ */
 export async function queueSubmission(
   { submissions, outbox }: Repositories,
   submission: LocalSubmission,

@@ -17,8 +17,9 @@ export async function recordSetback(
 
   // The pull brings the decision that stood, with a notice of it.
   if (reason.code === 'already_decided') return outbox.remove(item.seq);
-  if (reason.code === 'photo_missing' || (error instanceof Refusal && error.isFinal))
+  if (reason.code === 'photo_missing' || (error instanceof Refusal && error.isFinal)) {
     return stop(repositories, item, reason);
+  }
 
   if (reason.code === 'media_missing' && item.kind === 'submission') {
     await outbox.remove(item.seq);
@@ -39,8 +40,9 @@ async function stop(
   item: OutboxItem,
   reason: Reason,
 ): Promise<void> {
-  if (item.kind !== 'submission' && item.kind !== 'photo')
+  if (item.kind !== 'submission' && item.kind !== 'photo') {
     return outbox.stop(item.entityId, reason);
+  }
 
   const submissionId = item.kind === 'photo' ? item.payload.submissionId : item.entityId;
   await outbox.removePhotosOf(submissionId);

@@ -19,11 +19,12 @@ export function keepSyncing(core: Core, engine: SyncEngine): Unsubscribe {
     const nextTryAt = await db.read(({ outbox }) => outbox.nextTryAt()).catch(() => undefined);
     const untilDue = Math.max((nextTryAt ?? Infinity) - device.system.now(), SHORTEST_PAUSE_MS);
     clearTimeout(timer);
-    if (!isStopped)
+    if (!isStopped) {
       timer = setTimeout(
         engine.run,
         Math.min(failuresInARow > 0 ? backOff(failuresInARow - 1) : untilDue, POLL_MS),
       );
+    }
   }
 
   async function wake() {

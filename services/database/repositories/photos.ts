@@ -16,7 +16,9 @@ export function photoRepository(sql: Sql) {
     ofSubmission: (id: string) =>
       sql.records<Photo>(`SELECT ${AS_RECORD} FROM photos WHERE submission_id = ?`, id),
 
-    /** Photos of submissions that the server has held since before this time, or that were deleted. */
+    /**
+     * Photos of submissions that the server has held since before this time, or that were deleted.
+     */
     noLongerNeeded: (syncedBefore: string) =>
       sql.records<Photo>(
         `SELECT ${AS_RECORD} FROM photos LEFT JOIN submissions ON submissions.id = submission_id

@@ -78,7 +78,9 @@ export function submissionRepository(sql: Sql) {
         JSON.stringify(ids),
       ),
 
-    /** Stays unconfirmed until a pull brings it back, in case the server is restored before then. */
+    /**
+     * Stays unconfirmed until a pull brings it back, in case the server is restored before then.
+     */
     markSynced: (receipts: Receipt[]) =>
       sql.change(
         'submissions',
@@ -96,7 +98,10 @@ export function submissionRepository(sql: Sql) {
          WHERE status <> 'synced' AND status = 'syncing'`,
       ),
 
-    /** Drops other people's work from before the history window, unless a task or an approval needs it. */
+    /**
+     * Drops other people's work from before the history window, unless a task or an approval needs
+     * it.
+     */
     pruneOthers: (userId: string, syncedBefore: string) =>
       sql.change(
         'submissions',

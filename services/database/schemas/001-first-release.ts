@@ -1,4 +1,7 @@
-/** A table of records as the server sends them. `unconfirmed` marks one that a pull has yet to bring again. */
+/**
+ * A table of records as the server sends them. `unconfirmed` marks one that a pull has yet to bring
+ * again.
+ */
 function mirror(table: string, extraColumns = ''): string {
   return `CREATE TABLE ${table} (
     id TEXT PRIMARY KEY,
