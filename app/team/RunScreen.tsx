@@ -8,6 +8,7 @@ import { Fact } from '@/components/base/Fact';
 import { LinkGroup } from '@/components/base/LinkGroup';
 import { pageContent, ScreenFrame } from '@/components/base/ScreenFrame';
 import { AnswerList } from '@/components/submissions/AnswerList';
+import { SubmissionRow } from '@/components/submissions/SubmissionRow';
 import { SyncBar } from '@/components/sync/SyncBar';
 import { usePeople, useSubmission } from '@/hooks/queries';
 import type { ScreenProps } from '@/hooks/routes';
@@ -28,10 +29,7 @@ export function RunScreen({ route }: ScreenProps<'Run'>) {
   if (!approval) return <AbsentRecord title={t('runs.one')} isLoading={approval === undefined} />;
 
   const { run, canDecide, unsentDecision } = approval;
-  const started = [
-    nameOf(run.starterId),
-    spelling.instant(detail?.submission.updatedAt ?? run.createdAt),
-  ];
+  const started = [nameOf(run.starterId), spelling.instant(run.createdAt)];
   const footer = unsentDecision ? (
     <Banner
       tone="accent"
@@ -43,15 +41,17 @@ export function RunScreen({ route }: ScreenProps<'Run'>) {
     canDecide && <DecisionBar key={run.currentStepId} run={run} />
   );
   return (
-    <ScreenFrame isFixed title={detail?.title ?? run.name} footer={footer}>
+    <ScreenFrame isFixed title={run.name} footer={footer}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={pageContent}>
         <SyncBar onlyTrouble />
-        <LinkGroup>
-          <Fact label={detail?.formTitle ?? t('runs.started')}>
-            {started.filter(Boolean).join(' · ')}
-          </Fact>
-          {!detail && run.note ? <Fact label={t('tasks.fields.notes')}>{run.note}</Fact> : null}
-        </LinkGroup>
+        {detail ? (
+          <SubmissionRow summary={detail} />
+        ) : (
+          <LinkGroup>
+            <Fact label={t('runs.started')}>{started.filter(Boolean).join(' · ')}</Fact>
+            {run.note ? <Fact label={t('tasks.fields.notes')}>{run.note}</Fact> : null}
+          </LinkGroup>
+        )}
         {/* Someone deciding needs the answers first. Anyone else has come for the outcome. */}
         {!canDecide && <RunProgress run={run} />}
         {detail && <AnswerList detail={detail} />}
