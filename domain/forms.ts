@@ -79,3 +79,11 @@ export function titleOf(form: Pick<FormDef, 'titleField'>, answers: Answers): st
   if (typeof answer !== 'string' && typeof answer !== 'number') return '';
   return Array.from(String(answer).trim()).slice(0, limits.titleCharacters).join('');
 }
+
+/** What a submission is called in lists, notices and reports. */
+export function submissionName(
+  form: Pick<FormDef, 'title' | 'titleField'>,
+  answers: Answers,
+): string {
+  return titleOf(form, answers) || form.title;
+}

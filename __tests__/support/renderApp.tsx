@@ -40,8 +40,7 @@ export async function happen(event) {
 /** The whole app on real SQLite, as a worker who synced earlier and now has no signal. */
 export async function renderApp({ parts, seed } = {}) {
   phone = new SimulatedPhone('http://127.0.0.1', parts);
-  phone.beforeCall = (call) =>
-    call.startsWith('network') ? Promise.reject(new Error('No signal')) : undefined;
+  phone.loseSignal();
   const { sqlite, secrets } = phone.session.device;
   const app = appDefinitionSchema.parse(pumpStations);
   const forms = app.forms.map((form) => ({ ...form, appId: app.id, version: 1 }));

@@ -55,6 +55,12 @@ export class SimulatedPhone {
     await this.session.signIn(org);
   }
 
+  /** Every network call fails from now on. */
+  loseSignal(): void {
+    this.beforeCall = (call) =>
+      call.startsWith('network') ? Promise.reject(new Error('No signal')) : undefined;
+  }
+
   /** Resolves once the app has stopped making calls. */
   async idle(): Promise<void> {
     for (let seen = -1; seen !== this.callCount;) {

@@ -1,6 +1,6 @@
 import { picturesIn, shownMediaId, type Answer } from '../answers';
 import { placeText, spellingFor, type Spelling } from '../answerText';
-import { holdsPictures, titleOf, type FieldDef } from '../forms';
+import { holdsPictures, submissionName, type FieldDef } from '../forms';
 import { html, type Content, type Html } from '../html';
 import { pictureIdsIn, type Report, type ReportEntry } from './content';
 import { reportStyle } from './style';
@@ -77,7 +77,7 @@ function section(entry: ReportEntry, report: Report, spelling: Spelling): Html {
   });
   return html`<section>
     <div class="heading">
-      <h3>${titleOf(form, values) || form.title}</h3>
+      <h3>${submissionName(form, values)}</h3>
       ${tags(entry, report)}
       <div class="muted">${authorName} · ${spelling.instant(submittedAt ?? createdAt)}</div>
     </div>

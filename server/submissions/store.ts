@@ -1,5 +1,5 @@
 import { byId } from '@waypost/domain/collections';
-import { titleOf } from '@waypost/domain/forms';
+import { submissionName } from '@waypost/domain/forms';
 import type { Receipt } from '@waypost/domain/submissions';
 import { isStartedBy } from '@waypost/domain/workflows';
 import type { Catalog } from '../apps/catalog';
@@ -95,6 +95,6 @@ function runsStartedBy(caller: Caller, catalog: Catalog, submission: Accepted): 
       cause: id,
       submissionId: id,
       starterId: caller.id,
-      note: titleOf(form, values) || form.title,
+      note: submissionName(form, values),
     }));
 }

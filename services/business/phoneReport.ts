@@ -1,4 +1,4 @@
-import { dayIn, addDays, type DayRange } from '@waypost/domain/days';
+import { dayIn, lastDays, type DayRange } from '@waypost/domain/days';
 import type { FormDef } from '@waypost/domain/forms';
 import { pictureIdsIn, type Report, type ReportEntry } from '@waypost/domain/report/content';
 import { reportHtml } from '@waypost/domain/report/template';
@@ -25,7 +25,7 @@ export function entriesOnPhone(
 ): Promise<ReportEntry[] | undefined> {
   return db.read(async (repositories) => {
     const { org } = await accountOf(repositories, userId);
-    const firstWholeDay = addDays(dayIn(org.timeZone, clock.now()), 1 - org.historyDays);
+    const firstWholeDay = lastDays(org.historyDays, dayIn(org.timeZone, clock.now())).from;
     if (days.from < firstWholeDay || !(await repositories.settings.get('pulledAt'))) {
       return undefined;
     }

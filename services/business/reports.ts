@@ -130,7 +130,7 @@ export function createReports(core: Core, sync: SyncEngine, photos: Photos) {
     exportCsv: (formId: string) =>
       share(formId, 'csv', (path) => api.download(`/forms/${formId}/submissions.csv`, path)),
 
-    /** Queued behind this user's own unsent work in the range, so that the report includes it. */
+    /** Queued behind this user's own unsent work on the form, so that the report includes it. */
     send: (order: ReportOrder): Promise<void> =>
       db.write(async ({ outbox }) => {
         const { appId, template } = order;

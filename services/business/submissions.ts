@@ -1,5 +1,5 @@
 import { byId, groupBy } from '@waypost/domain/collections';
-import { titleOf, type FormDef } from '@waypost/domain/forms';
+import { submissionName, type FormDef } from '@waypost/domain/forms';
 import { Refusal } from '@waypost/domain/refusals';
 import { reviewOf, type Review, type WorkflowRun } from '@waypost/domain/workflows';
 import type { Core } from '../core';
@@ -41,7 +41,7 @@ export async function summarize(
     const runs = runsOf.get(submission.id) ?? [];
     return {
       submission,
-      title: titleOf(heading, submission.values) || heading.title,
+      title: submissionName(heading, submission.values),
       formTitle: heading.title,
       authorName: authors.get(submission.userId)?.displayName ?? '',
       runs,

@@ -1,5 +1,5 @@
 import { mediaIdsIn } from '@waypost/domain/answers';
-import { titleOf } from '@waypost/domain/forms';
+import { submissionName } from '@waypost/domain/forms';
 import { bodyOf } from '@waypost/domain/submissions';
 import type { Repositories } from '../database/repositories';
 import type { LocalSubmission } from '../database/repositories/submissions';
@@ -15,7 +15,7 @@ export async function queueSubmission(
 ): Promise<void> {
   const { id, appId, values, taskId, replacesId } = submission;
   const heading = (await submissions.headingsFor([submission]))(submission);
-  const about = { appId, label: titleOf(heading, values) || heading.title };
+  const about = { appId, label: submissionName(heading, values) };
 
   await submissions.put([{ ...submission, status: 'queued', syncedAt: null }]);
   for (const photoId of photoIds) {
